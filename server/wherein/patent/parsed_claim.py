@@ -1,0 +1,10 @@
+from wherein.patent.draft import Block
+
+
+class ParsedClaim(Block):
+    """A claim of a draft or of pasted text. `text` has no leading number."""
+
+    number: int
+    # Every claim that the text cites, including missing, later and self references.
+    parent_numbers: list[int]
+    is_deleted: bool = False
