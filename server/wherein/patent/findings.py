@@ -1,11 +1,17 @@
 """What the deterministic checks report."""
 
 import hashlib
+import re
+from bisect import bisect_left
 from enum import StrEnum
+from functools import lru_cache
 from typing import NamedTuple
 
 from wherein.core.schema import Schema
 from wherein.patent.draft import Block
+
+# The characters that take two UTF-16 code units.
+ASTRAL_CHARACTER = re.compile("[\U00010000-\U0010ffff]")
 
 
 class FindingSeverity(StrEnum):
@@ -98,9 +104,21 @@ def count_utf16_units(text: str) -> int:
     return len(text.encode("utf-16-le")) // 2
 
 
+# This cache and the next keep the time linear when one long block has many findings.
+@lru_cache(maxsize=16)
+def find_astral_indexes(text: str) -> list[int]:
+    return [match.start() for match in ASTRAL_CHARACTER.finditer(text)]
+
+
+@lru_cache(maxsize=16)
+def hash_block_text(text: str) -> str:
+    return hashlib.sha256(text.encode()).hexdigest()
+
+
 def convert_to_text_range(text: str, span: Span) -> TextRange:
-    start = count_utf16_units(text[: span.start])
-    return TextRange(start=start, end=start + count_utf16_units(text[span.start : span.end]))
+    astral_indexes = find_astral_indexes(text)
+    start, end = (index + bisect_left(astral_indexes, index) for index in span)
+    return TextRange(start=start, end=end)
 
 
 def create_finding(
@@ -111,7 +129,7 @@ def create_finding(
     **params: str | int,
 ) -> Finding:
     # The ID covers the block's text, so a dismissal lasts until that text changes.
-    identity = f"{code}:{block.id}:{span.start}:{span.end}:{block.text}"
+    identity = f"{code}:{block.id}:{span.start}:{span.end}:{hash_block_text(block.text)}"
     return Finding(
         id=hashlib.sha256(identity.encode()).hexdigest()[:16],
         code=code,

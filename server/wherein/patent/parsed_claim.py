@@ -8,3 +8,5 @@ class ParsedClaim(Block):
     # Every claim that the text cites, including missing, later and self references.
     parent_numbers: list[int]
     is_deleted: bool = False
+    # Set when one entry stands for a range of deleted claims: 18 in "1-18. (canceled)".
+    last_number: int | None = None
