@@ -16,13 +16,16 @@ from wherein.patent.sentences import SENTENCE_END
 KEYWORD = rf"(?:(?i:claims?)|{match_cjk_words('請求項, 청구항, 权利要求, 權利要求')})"
 NUMBERS = r"(?P<number>[1-9]\d{0,3}+)(?:\.? ?(?:[-~]|to|내지|至|乃至) ?(?P<last>\d{1,9}+))?(?!\d)"
 # What follows "청구항 1" or "claim 1" when it is a reference at the start of a line.
-REFERENCE_CONTINUATION = r"[a-z,、~-]|[에의중및]\s|에\S|또는|내지|所述|[或至之中にの又]|または|記載"
+REFERENCE_CONTINUATION = rf" *+[a-z,、~-]|{SPACE}(?:[에의중및]\s|에[있서따]|또는|내지|所述|[或至之]|に?記載|の|又は|または)"
+BRACKETED_START = rf"(?P<bracket>[【\[]{SPACE}(?:{KEYWORD}|第){SPACE})"
+BRACKETED_END = rf"{SPACE}項?[】\]]"
+MARK = r" *+(?P<mark>[.、:](?!\d)|\))"
+# Without a mark, a label needs a keyword, or a status as in "1-3 (canceled)".
+UNMARKED_END = rf"(?(keyword)(?=\s|\(|$)(?!{REFERENCE_CONTINUATION})|(?= ++\())"
+MARKDOWN_BOLD = r"(?:\*\*)?"
 LABEL = re.compile(
-    r"(?<![\dA-Za-z])(?:\*\*)?"
-    rf"(?:(?P<bracket>[【\[]{SPACE}(?:{KEYWORD}|第))|(?P<keyword>{KEYWORD})|(?P<open>\())?"
-    rf"(?(bracket){SPACE}|(?(keyword) *+)){NUMBERS}"
-    rf"(?(bracket){SPACE}項?[】\]]|(?: *+(?P<mark>[.、:](?!\d)|\))"
-    rf"|(?(keyword)(?=\s|\(|$)(?!{SPACE}(?:{REFERENCE_CONTINUATION}))|(?= ++\())))(?:\*\*)?"
+    rf"(?<![\dA-Za-z]){MARKDOWN_BOLD}(?:{BRACKETED_START}|(?P<keyword>{KEYWORD}) *+|\()?"
+    rf"{NUMBERS}(?(bracket){BRACKETED_END}|(?:{MARK}|{UNMARKED_END})){MARKDOWN_BOLD}"
 )
 # The evidence that a number needs to be a label; see `count_evidence`.
 MIN_EVIDENCE = 3

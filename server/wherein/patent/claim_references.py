@@ -38,6 +38,7 @@ class CitedNumber:
 
     value: int
     span: Span
+    is_full_width: bool
     prefix: str
     suffix: str
     connector: Connector | None = None
@@ -131,6 +132,7 @@ def read_cited_number(text: str, match: re.Match[str], connector: Connector | No
     return CitedNumber(
         value=int(match["number"]),
         span=Span(*match.span("number")),
+        is_full_width=not get_original_text(text, match, "number").isascii(),
         prefix=get_original_text(text, match, "prefix"),
         suffix=get_original_text(text, match, "suffix"),
         connector=connector,
@@ -175,3 +177,8 @@ def get_parent_numbers(text: str, language: Language, claim_number: int) -> list
         if len(numbers) >= MAX_PARENT_COUNT:
             break
     return sorted(numbers)[:MAX_PARENT_COUNT]
+
+
+def has_new_subject(text: str, language: Language) -> bool:
+    """Whether the claim opens as an independent claim does, whatever it cites."""
+    return bool(re.match(LEXICONS[language].new_subject, text))

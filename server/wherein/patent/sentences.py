@@ -1,9 +1,9 @@
-"""Finds the periods that end a sentence. The pattern matches the result of `fold_width`."""
+"""Finds the periods that end a sentence."""
 
 import re
 
 from wherein.patent.lexicons.en import ABBREVIATIONS
-from wherein.patent.patterns import split_word_list
+from wherein.patent.patterns import fold_width, split_word_list
 
 NOT_ABBREVIATION = "".join(
     rf"(?<!\b{re.escape(word)}\.)" for word in split_word_list(ABBREVIATIONS)
@@ -12,3 +12,30 @@ NOT_ABBREVIATION = "".join(
 NOT_DECIMAL_POINT = r"(?!(?<=[\d\s]\.)\d)"
 NOT_INSIDE_WORD = r"(?![A-Za-z.,;:)])"
 SENTENCE_END = re.compile(rf"。|\.{NOT_DECIMAL_POINT}{NOT_INSIDE_WORD}(?i:{NOT_ABBREVIATION})")
+PARENTHETICAL = re.compile(r"\([^()]*+\)|\[[^\[\]]*+\]|「[^「」]*+」")
+MAX_NESTING_DEPTH = 3
+# A list marker, an initial or a short abbreviation: "a.", "iv.", "2.", "E. coli", "5 min. at".
+SHORT_TOKEN = re.compile(r"(?<![A-Za-z\d])(?:[A-Za-z]{1,3}|\d+|[ivx]+) ?\Z")
+LIST_MARKER = re.compile(r"(?:^|[:;,\n]|\band|\bor) ?\(?(?:[A-Za-z]|\d+|[ivx]+) ?\Z")
+MAX_TOKEN_LENGTH = 10
+NEXT_WORD = re.compile(r"\s*+(?:(?P<capitalized>[A-Z][a-z ])|[^\W\d])")
+
+
+def mask_parentheticals(text: str) -> str:
+    for _ in range(MAX_NESTING_DEPTH):
+        text = PARENTHETICAL.sub(lambda match: "*" * len(match[0]), text)
+    return text
+
+
+def find_sentence_break(text: str) -> int | None:
+    """Return the index of the first period, outside brackets, that another sentence follows."""
+    text = mask_parentheticals(fold_width(text))
+    for period in SENTENCE_END.finditer(text):
+        next_word = NEXT_WORD.match(text, period.end())
+        if not next_word:
+            continue
+        exemption = LIST_MARKER if next_word["capitalized"] else SHORT_TOKEN
+        index = period.start()
+        if period[0] == "。" or not exemption.search(text, max(0, index - MAX_TOKEN_LENGTH), index):
+            return index
+    return None

@@ -32,6 +32,17 @@ NEGATED_LIMIT = (
     + SPACE
     + match_words("always, only, every, required, necessary, essential, critical, important")
 )
+# Only US courts narrow claims by these words, so only English has a list.
+LIMITING_WORDS = match_words("""the present invention, the invention, must, always, never, only,
+    every, required, necessary, essential, critical, important, is key, are key, key feature,
+    key features, key aspect, key advantage, key element, key component, key step""")
+NON_LIMITING_PHRASES = (
+    NEGATED_LIMIT
+    + "|"
+    + match_words("""read-only, read only, example only, examples only, illustration only,
+        illustrative only, purposes only, only examples, only an example, essential oil,
+        essential oils, critical angle, critical temperature, critical point, critical path""")
+)
 
 LEXICON = Lexicon(
     references=ReferencePatterns(
@@ -48,7 +59,11 @@ LEXICON = Lexicon(
         previous_claim=rf"(?:\bthe\s++)?{PRECEDING}{SPACE}claim\b",
     ),
     reference_wording=ReferenceWording(
-        comma=", ", range_connector=" to ", last_connector=" or ", selector="any one of "
+        example="claim 1",
+        comma=", ",
+        range_connector=" to ",
+        last_connector=" or ",
+        selector="any one of ",
     ),
     headings=HeadingPatterns(
         title=match_words("title, invention title") + SUBJECT,
@@ -88,14 +103,6 @@ LEXICON = Lexicon(
         as large as, large cell, relatively movable, relatively rotatable, relatively slidable,
         relatively move, relatively moves, relatively moving, relatively rotate, relatively to,
         relatively prime, most similar"""),
-    limiting_words=match_words("""the present invention, the invention, must, always, never, only,
-        every, required, necessary, essential, critical, important, is key, are key, key feature,
-        key features, key aspect, key advantage, key element, key component, key step"""),
-    non_limiting_phrases=NEGATED_LIMIT
-    + "|"
-    + match_words("""read-only, read only, example only, examples only, illustration only,
-        illustrative only, purposes only, only examples, only an example, essential oil,
-        essential oils, critical angle, critical temperature, critical point, critical path"""),
     unit_names={
         "nm": "nanometer, nanometre",
         "μm": "micrometer, micrometre, micron",

@@ -27,7 +27,11 @@ LEXICON = Lexicon(
         previous_claim=match_cjk_words("前項, 前請求項, 直前の請求項") + "(?=に?記載)",
     ),
     reference_wording=ReferenceWording(
-        comma="、", range_connector="から", last_connector="又は", selector="のいずれか一項"
+        example="請求項１",
+        comma="、",
+        range_connector="から",
+        last_connector="又は",
+        selector="のいずれか一項",
     ),
     headings=HeadingPatterns(
         title=match_cjk_words("発明の名称, 考案の名称"),

@@ -37,7 +37,11 @@ LEXICON = Lexicon(
         previous_claim=rf"{WORD_START}전{SPACE}항(?=에{SPACE}있)",
     ),
     reference_wording=ReferenceWording(
-        comma=", ", range_connector=" 내지 ", last_connector=" 또는 ", selector=" 중 어느 한 항"
+        example="제1항",
+        comma=", ",
+        range_connector=" 내지 ",
+        last_connector=" 또는 ",
+        selector=" 중 어느 한 항",
     ),
     headings=HeadingPatterns(
         title=match_cjk_words("발명의 명칭, 고안의 명칭"),

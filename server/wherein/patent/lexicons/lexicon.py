@@ -28,6 +28,8 @@ class ReferencePatterns:
 class ReferenceWording:
     """Literal text for the parts of a rewritten reference that the original did not have."""
 
+    # A reference to one claim, in the usual style.
+    example: str
     comma: str
     range_connector: str
     last_connector: str
@@ -66,9 +68,6 @@ class Lexicon:
     indefinite_words: str
     # Phrases that contain an indefinite word in a definite sense.
     definite_phrases: str
-    limiting_words: str | None = None
-    # Phrases that contain a limiting word in a sense that limits nothing.
-    non_limiting_phrases: str = NO_MATCH
     # Comma-separated names, by their symbol in `units.UNITS`.
     unit_names: dict[str, str]
     # Words that begin with a unit's name and are not units.

@@ -30,7 +30,11 @@ LEXICON = Lexicon(
         previous_claim=match_cjk_words("前一, 上一, 前一项, 上一项") + SPACE + CLAIM,
     ),
     reference_wording=ReferenceWording(
-        comma="、", range_connector="至", last_connector="或", selector="中任一项"
+        example="权利要求1",
+        comma="、",
+        range_connector="至",
+        last_connector="或",
+        selector="中任一项",
     ),
     headings=HeadingPatterns(
         title=match_cjk_words("发明名称, 实用新型名称"),

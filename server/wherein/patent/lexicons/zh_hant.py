@@ -28,7 +28,11 @@ LEXICON = Lexicon(
         previous_claim=match_cjk_words("前一, 上一, 前一項, 上一項") + SPACE + CLAIM,
     ),
     reference_wording=ReferenceWording(
-        comma="、", range_connector="至", last_connector="或", selector="中任一項"
+        example="請求項1",
+        comma="、",
+        range_connector="至",
+        last_connector="或",
+        selector="中任一項",
     ),
     headings=HeadingPatterns(
         title=match_cjk_words("發明名稱, 中文發明名稱, 新型名稱, 中文新型名稱"),

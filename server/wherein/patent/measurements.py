@@ -1,0 +1,123 @@
+"""Finds numbers with units, in any of the five languages, and compares them with a source."""
+
+import re
+from collections.abc import Iterator
+from decimal import Decimal
+from functools import lru_cache
+from typing import NamedTuple
+
+from wherein.patent.citations import FIGURE_KEYWORD
+from wherein.patent.findings import Span
+from wherein.patent.lexicons import LEXICONS
+from wherein.patent.patterns import fold_width
+from wherein.patent.units import UNIT, UNITS_BY_SPELLING
+
+MULTIPLIERS = {"千": 1000, "천": 1000, "万": 10_000, "萬": 10_000, "만": 10_000}
+NUMBER_WORDS = {
+    word: value for lexicon in LEXICONS.values() for word, value in lexicon.number_words.items()
+}
+GROUPED_DIGITS = r"[1-9]\d{0,2}(?:,\d{3}){1,4}(?!\d)"
+DIGITS = rf"(?<![\d.])(?:(?:{GROUPED_DIGITS}|\d{{1,15}}+)(?: ?\.\d{{1,15}}+)?|\.\d{{1,15}}+)"
+NUMBER = re.compile(rf"(?>{DIGITS}[{''.join(MULTIPLIERS)}]?(?<!千(?=[米克瓦帕]))|{DIGITS})")
+CONNECTOR_WORD = "|".join(
+    f"{words.range_connector}|{words.and_connector}|{words.or_connector}"
+    for words in (lexicon.references for lexicon in LEXICONS.values())
+)
+# Numbers that share one unit: "2 to 5 mm", "between 2 and 5 mm", "10 × 20 × 30 mm".
+NUMBERS = rf"{NUMBER.pattern}(?:\s?(?:[-~±×x]|{CONNECTOR_WORD})\s?{NUMBER.pattern}){{0,2}}+"
+MEASUREMENT = re.compile(rf"(?=[\d.])(?P<numbers>{NUMBERS})(?P<gap>[\s\[-]?)(?P<unit>{UNIT})")
+# What makes the following number a label: 第2, "FIG. 2", "claim 2", "step S2".
+LABEL_PREFIX = re.compile(rf"(?:(?:[第제]|(?i:claims?|{FIGURE_KEYWORD}))\s?|[A-Za-wyz])\Z")
+MAX_LABEL_PREFIX_LENGTH = 8
+# A reference numeral may end in one of these letters: "arm 12A", "wheel 20L", "hole 14h".
+NUMERAL_LETTERS = set("AJLhs")
+NUMERAL_IN_PARENTHESES = re.compile(r"\(\d+[A-Za-z]\)")
+UNIT_IN_PARENTHESES = re.compile(rf"[(\[] ?({UNIT}) ?[)\]]")
+NUMBER_WORD = "|".join(sorted(NUMBER_WORDS, key=len, reverse=True))
+SPELLED_NUMBER = re.compile(
+    rf"(?<![a-z])({NUMBER_WORD})(?:(?<=ty)[ -]({NUMBER_WORD}))?(?![a-z])", re.IGNORECASE
+)
+# How users write measurements in notes: "2, 3 or 5 MM", "2,5 mm", "12v".
+INFORMAL_MEASUREMENT = re.compile(
+    rf"(?=[\d.])(?P<numbers>{NUMBERS}(?:[,、/] ?{NUMBERS}){{0,8}}+)[\s\[-]{{0,3}}(?P<unit>(?i:{UNIT}))"
+)
+DECIMAL_COMMA = re.compile(r"(?<=\d),(?=\d)")
+THOUSANDS_SPACE = re.compile(r"(?<=\d)\s(?=\d{3})")
+UNITS_BY_FOLDED_SPELLING = {
+    spelling.casefold(): unit for spelling, unit in UNITS_BY_SPELLING.items()
+}
+
+
+class Quantity(NamedTuple):
+    """`value` is in the base unit of `dimension`, so 2 cm equals 20 mm."""
+
+    dimension: str
+    value: Decimal
+
+
+class Measurement(NamedTuple):
+    span: Span
+    quantities: frozenset[Quantity]
+
+
+def parse_number(text: str) -> Decimal:
+    digits = text.rstrip("".join(MULTIPLIERS)).replace(",", "").replace(" ", "")
+    return Decimal(digits) * MULTIPLIERS.get(text[-1], 1)
+
+
+def parse_quantities(numbers: str, spelling: str) -> frozenset[Quantity]:
+    unit = UNITS_BY_SPELLING.get(spelling) or UNITS_BY_FOLDED_SPELLING.get(spelling.casefold())
+    if unit is None:
+        return frozenset()
+    return frozenset(
+        Quantity(unit.dimension, parse_number(number) * unit.scale)
+        for number in NUMBER.findall(numbers)
+    )
+
+
+def is_label(match: re.Match[str]) -> bool:
+    text, start = match.string, match.start()
+    return bool(
+        (match["unit"] in NUMERAL_LETTERS and not match["gap"] and "." not in match["numbers"])
+        or NUMERAL_IN_PARENTHESES.match(text, max(0, start - 1))
+        or LABEL_PREFIX.search(text, max(0, start - MAX_LABEL_PREFIX_LENGTH), start)
+    )
+
+
+def find_measurements(text: str) -> Iterator[Measurement]:
+    for match in MEASUREMENT.finditer(fold_width(text)):
+        if not is_label(match):
+            yield Measurement(
+                Span(*match.span()), parse_quantities(*match.group("numbers", "unit"))
+            )
+
+
+def convert_spelled_number(match: re.Match[str]) -> str:
+    return str(sum(NUMBER_WORDS.get(word.lower(), 0) for word in match.groups("")))
+
+
+# Every save of a document checks it against the same source.
+@lru_cache(maxsize=16)
+def collect_supplied_quantities(source: str) -> frozenset[Quantity]:
+    """Return every plausible reading of the measurements in a user's own text."""
+    text = SPELLED_NUMBER.sub(convert_spelled_number, fold_width(source))
+    quantities: set[Quantity] = set()
+    for numbers, spelling in set(INFORMAL_MEASUREMENT.findall(text)):
+        for reading in {numbers, DECIMAL_COMMA.sub(".", numbers), THOUSANDS_SPACE.sub("", numbers)}:
+            quantities |= parse_quantities(reading, spelling)
+    # A table gives its unit once, in a header such as "Length (mm)".
+    if header_spellings := set(UNIT_IN_PARENTHESES.findall(text)):
+        all_numbers = ";".join(set(NUMBER.findall(text)))
+        for spelling in header_spellings:
+            if len(spelling) > 1 or not spelling.isalpha():
+                quantities |= parse_quantities(all_numbers, spelling)
+    return frozenset(quantities)
+
+
+def find_unsupplied_measurements(text: str, source: str) -> list[Span]:
+    """Return the measurements in `text` with a value that `source` does not give."""
+    return [
+        measurement.span
+        for measurement in find_measurements(text)
+        if not measurement.quantities <= collect_supplied_quantities(source)
+    ]
