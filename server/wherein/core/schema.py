@@ -34,7 +34,9 @@ class Schema(BaseModel):
 class InputSchema(Schema):
     """Data from outside the server: a request body or a language model's reply."""
 
-    model_config = ConfigDict(extra="forbid", from_attributes=False)
+    model_config = ConfigDict(
+        extra="forbid", from_attributes=False, json_schema_serialization_defaults_required=False
+    )
 
     @model_validator(mode="before")
     @classmethod

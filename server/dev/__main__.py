@@ -1,0 +1,74 @@
+"""Starts the API for development: `python -m dev --port 8000`."""
+
+import argparse
+import asyncio
+import logging
+import signal
+import tempfile
+from contextlib import suppress
+from pathlib import Path
+
+import uvicorn
+
+from dev.app import create_dev_app, create_dev_services
+from dev.database import (
+    connect_to_maintenance_database,
+    create_temporary_database,
+    prepare_database,
+)
+from dev.demo_account import DEMO_EMAIL, seed_demo_account
+from dev.settings import DevSettings
+from wherein.core.error_handlers import CONNECTION_ERRORS
+from wherein.core.logging import configure_logging
+
+
+async def require_postgresql(database_url: str) -> None:
+    try:
+        async with connect_to_maintenance_database(database_url):
+            return
+    except CONNECTION_ERRORS as error:
+        raise SystemExit(
+            f"Cannot connect to PostgreSQL ({error}). Start it, or set DATABASE_URL, "
+            "for example to postgresql://USER:PASSWORD@localhost/wherein."
+        ) from None
+
+
+async def serve_api(settings: DevSettings, host: str, port: int) -> None:
+    app = create_dev_app(settings, create_dev_services(settings))
+    await seed_demo_account(app.state.context)
+    print(f"Sign in as {DEMO_EMAIL} or with any address; the code is printed here.", flush=True)
+    await uvicorn.Server(uvicorn.Config(app, host=host, port=port, log_config=None)).serve()
+
+
+async def run_dev_server(host: str, port: int, is_temporary: bool) -> None:
+    settings = DevSettings()
+    await require_postgresql(settings.database_url)
+    if not is_temporary:
+        await prepare_database(settings.database_url)
+        await serve_api(settings, host, port)
+        return
+    async with create_temporary_database() as database_url:
+        with tempfile.TemporaryDirectory() as directory:
+            settings = DevSettings(database_url=database_url, storage_directory=Path(directory))
+            await serve_api(settings, host, port)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(prog="python -m dev")
+    parser.add_argument("--host", default="0.0.0.0", help="default: all interfaces, for phones")
+    parser.add_argument("--port", type=int, default=8000)
+    parser.add_argument(
+        "--temporary", action="store_true", help="delete the database and files on exit"
+    )
+    arguments = parser.parse_args()
+    configure_logging(access_log_level=logging.WARNING)
+    # uvicorn re-raises the signal after its shutdown, which would skip the temporary cleanup.
+    if arguments.temporary:
+        for signal_number in (signal.SIGINT, signal.SIGTERM):
+            signal.signal(signal_number, lambda *_: None)
+    with suppress(KeyboardInterrupt):
+        asyncio.run(run_dev_server(arguments.host, arguments.port, arguments.temporary))
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,43 @@
+"""Dev entry: the application with stand-ins for every external service."""
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev import routes
+from dev.language_model import FakeLanguageModel
+from dev.mailer import ConsoleMailer
+from dev.settings import DevSettings
+from wherein.app import create_app
+from wherein.context import Services
+from wherein.core.settings import load_settings
+from wherein.integrations.chat_completions import ChatCompletionsModel, ChatCompletionsSettings
+from wherein.integrations.file_storage import FileStorage
+from wherein.integrations.language_model import LanguageModel
+
+
+def create_language_model(settings: DevSettings) -> LanguageModel:
+    if settings.ai_base_url:
+        return ChatCompletionsModel(load_settings(ChatCompletionsSettings))
+    return FakeLanguageModel(settings.sample_latency_seconds)
+
+
+def create_dev_services(settings: DevSettings) -> Services:
+    return Services(
+        language_model=create_language_model(settings),
+        mailer=ConsoleMailer(),
+        file_storage=FileStorage(settings.storage_directory),
+    )
+
+
+def create_dev_app(settings: DevSettings, services: Services) -> FastAPI:
+    app = create_app(settings, services)
+    app.include_router(routes.router)
+    # Only the browser preview needs CORS; a phone sends no Origin header.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition"],
+    )
+    return app

@@ -1,0 +1,3 @@
+from dev.samples.types import ReplyBuilders
+
+REPLY_BUILDERS: ReplyBuilders = {}

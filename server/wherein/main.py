@@ -1,0 +1,25 @@
+"""Production entry: `uvicorn wherein.main:app`."""
+
+from fastapi import FastAPI
+
+from wherein.app import create_app
+from wherein.context import Services
+from wherein.core.logging import configure_logging
+from wherein.core.settings import Settings, load_settings
+from wherein.integrations.chat_completions import ChatCompletionsModel, ChatCompletionsSettings
+from wherein.integrations.file_storage import FileStorage
+from wherein.integrations.mailer import SmtpMailer, SmtpSettings
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = load_settings(Settings)
+    services = Services(
+        language_model=ChatCompletionsModel(load_settings(ChatCompletionsSettings)),
+        mailer=SmtpMailer(load_settings(SmtpSettings)),
+        file_storage=FileStorage(settings.storage_directory),
+    )
+    return create_app(settings, services)
+
+
+app = create_production_app()
