@@ -1,0 +1,45 @@
+"""Checks that apply to a whole model reply. Each returns problems for `generate_reply`."""
+
+from collections.abc import Collection
+
+from pydantic import BaseModel
+
+from wherein.patent.citations import find_unsupplied_patent_numbers
+from wherein.patent.languages import LANGUAGE_NAMES, Language
+from wherein.patent.scripts import is_written_in
+
+
+def collect_texts(value: object, excluded_fields: Collection[str] = ()) -> list[str]:
+    """Return the strings in `value` at any depth. Enum members are not text."""
+    if type(value) is str:
+        return [value]
+    if isinstance(value, BaseModel):
+        value = [child for name, child in value if name not in excluded_fields]
+    if isinstance(value, list):
+        return [text for child in value for text in collect_texts(child, excluded_fields)]
+    return []
+
+
+def find_invented_patent_numbers(reply: BaseModel, source: str) -> list[str]:
+    """Return one problem for each patent number that is in `reply` but not in `source`."""
+    numbers = [
+        text[span.start : span.end]
+        for text in collect_texts(reply)
+        for span in find_unsupplied_patent_numbers(text, source)
+    ]
+    return [
+        f'"{number}" is not in the source material. Remove it and every statement about it.'
+        for number in dict.fromkeys(numbers)
+    ]
+
+
+def find_wrong_language(
+    reply: BaseModel, language: Language, excluded_fields: Collection[str] = ()
+) -> list[str]:
+    """Judge the text as a whole, since a short field may be only a foreign technical term.
+
+    `excluded_fields` names the fields, at any depth, that keep their source's language (quotes).
+    """
+    if is_written_in("\n".join(collect_texts(reply, excluded_fields)), language):
+        return []
+    return [f"The reply must be written in {LANGUAGE_NAMES[language]}."]
