@@ -1,0 +1,1 @@
+"""Finds the terms of claims and descriptions by rule, without a dictionary or a tagger."""

@@ -1,0 +1,95 @@
+"""Tokenizes English text, and classifies each word by word list or by suffix."""
+
+import re
+from enum import Enum, auto
+from functools import lru_cache
+from typing import NamedTuple
+
+from wherein.patent.languages import Language
+from wherein.patent.terms.word_lists import WORD_LISTS, WORD_PATTERNS
+
+WORDS = WORD_LISTS[Language.EN]
+FUNCTION_WORDS = (
+    WORDS["determiners"]
+    | WORDS["prepositions"]
+    | WORDS["subordinators"]
+    | WORDS["auxiliaries"]
+    | WORDS["other_function_words"]
+)
+SINGULAR_BY_PLURAL = {
+    plural: singular for singular, plural in (p.split(":") for p in WORDS["irregular_plurals"])
+}
+WORD_CACHE_SIZE = 20_000
+
+WORD = r"[^\W_]+(?:(?:-\n|[-‐‑/'’])[^\W_]+)*"
+QUANTIFIER = rf"{WORD_PATTERNS[Language.EN]['quantifiers']}(?![\w-])"
+ABBREVIATION = r"(?<=\w )\((?-i:[A-Z][\w/-]{1,10})\)"
+TOKEN = re.compile(rf"{QUANTIFIER}|{WORD}|{ABBREVIATION}|\S", re.IGNORECASE)
+PLURAL = re.compile(r"\w\w(?<![sui'’])s$")
+PLURAL_ENDING = re.compile(r"(?:(?<=ss|ch|sh|zz)e|(?<=x)e)?s$")
+IGNORED_IN_LEMMA = re.compile(r"['’]s$|[-‐‑\n()]")
+
+
+class WordClass(Enum):
+    BOUNDARY = auto()  # A function word, a number or punctuation.
+    QUANTIFIER = auto()
+    ABBREVIATION = auto()  # Or a symbol: "(LED)", and "r" in "a distance r".
+    ADJECTIVE = auto()
+    ADVERB = auto()
+    VERB = auto()
+    PARTICIPLE = auto()
+    GERUND = auto()
+    PLURAL = auto()  # Or a verb in -s.
+    NOUN = auto()  # Or any word that no other class fits.
+
+
+class Token(NamedTuple):
+    text: str  # Lowercase.
+    lemma: str
+    word_class: WordClass
+    start: int
+    end: int
+
+
+@lru_cache(WORD_CACHE_SIZE)
+def get_lemma(word: str) -> str:
+    """Return the singular of the lowercase `word`, without hyphens."""
+    word = IGNORED_IN_LEMMA.sub("", word) or word
+    if word in SINGULAR_BY_PLURAL:
+        return SINGULAR_BY_PLURAL[word]
+    if word in WORDS["nouns"] or not PLURAL.search(word):
+        return word
+    return word[:-3] + "y" if word.endswith("ies") else PLURAL_ENDING.sub("", word)
+
+
+@lru_cache(WORD_CACHE_SIZE)
+def classify_word(word: str) -> WordClass:
+    if re.fullmatch(QUANTIFIER, word):
+        return WordClass.QUANTIFIER
+    if word in FUNCTION_WORDS or not any(map(str.isalpha, word)):
+        return WordClass.BOUNDARY
+    if word.startswith("(") or len(word) == 1:
+        return WordClass.ABBREVIATION
+    if word.rpartition("-")[2] in WORDS["nouns"]:
+        return WordClass.NOUN
+    if word in WORDS["ordinals"] or word in WORDS["adjectives"]:
+        return WordClass.ADJECTIVE
+    if get_lemma(word) in WORDS["verbs"]:
+        return WordClass.VERB
+    if word.endswith("ly"):
+        return WordClass.ADVERB
+    if word.endswith("ed") or word in WORDS["irregular_participles"]:
+        return WordClass.PARTICIPLE
+    if word.endswith("ing"):
+        return WordClass.GERUND
+    if PLURAL.search(word):
+        return WordClass.PLURAL
+    return WordClass.NOUN
+
+
+def tokenize_text(text: str) -> list[Token]:
+    tokens = []
+    for match in TOKEN.finditer(text):
+        word = match[0].lower()
+        tokens.append(Token(word, get_lemma(word), classify_word(word), *match.span()))
+    return tokens
