@@ -153,9 +153,22 @@ def upgrade() -> None:
         sa.Column("storage_key", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column(
+            "language",
+            sa.Enum(
+                "en",
+                "zh-Hans",
+                "zh-Hant",
+                "ko",
+                "ja",
+                name="language",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
             "status",
             sa.Enum(
-                "uploading",
                 "processing",
                 "ready",
                 "failed",
@@ -165,7 +178,33 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "password_protected",
+                "file_damaged",
+                "no_text",
+                "unknown_encoding",
+                "too_many_pages",
+                "too_many_scanned_pages",
+                "too_much_text",
+                "image_too_large",
+                "unpacked_too_large",
+                "file_too_complex",
+                "extraction_timeout",
+                "extraction_interrupted",
+                name="extractionfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("extracted_text", sa.Text(), nullable=True),
+        sa.Column("character_count", sa.Integer(), nullable=False),
+        sa.Column("is_drawing", sa.Boolean(), nullable=False),
+        sa.Column("preview", sa.LargeBinary(), nullable=True),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["project_id"],
@@ -175,6 +214,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
         sa.UniqueConstraint("storage_key", name=op.f("uq_attachments_storage_key")),
+    )
+    op.create_index(
+        op.f("ix_attachments_lease_expires_at"), "attachments", ["lease_expires_at"], unique=False
     )
     op.create_index(op.f("ix_attachments_project_id"), "attachments", ["project_id"], unique=False)
     op.create_table(
@@ -398,9 +440,27 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("reason IN ('capture', 'refund')"),
     )
+    op.create_table(
+        "stored_files",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"],
+            ["attachments.id"],
+            name=op.f("fk_stored_files_attachment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_stored_files")),
+    )
+    op.create_index(
+        op.f("ix_stored_files_attachment_id"), "stored_files", ["attachment_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_stored_files_attachment_id"), table_name="stored_files")
+    op.drop_table("stored_files")
     op.drop_index(
         "uq_ledger_entries_one_settlement_per_run",
         table_name="ledger_entries",
@@ -419,6 +479,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_runs_project_id_created_at_id"), table_name="runs")
     op.drop_table("runs")
     op.drop_index(op.f("ix_attachments_project_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_lease_expires_at"), table_name="attachments")
     op.drop_table("attachments")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
