@@ -363,6 +363,27 @@ def upgrade() -> None:
             "body", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
         sa.Column("disclosure", sa.Text(), nullable=False),
+        sa.Column("dismissed_finding_ids", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("revision_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "revision_kind",
+            sa.Enum(
+                "original",
+                "text",
+                "insertion",
+                "move",
+                "deletion",
+                "term_replacement",
+                "rewrite",
+                "restore",
+                "undo",
+                name="revisionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["run_id"], ["runs.id"], name=op.f("fk_documents_run_id"), ondelete="CASCADE"
@@ -456,9 +477,75 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_stored_files_attachment_id"), "stored_files", ["attachment_id"], unique=False
     )
+    op.create_table(
+        "document_requests",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("revision_number", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_document_requests_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("document_id", "request_id", name=op.f("pk_document_requests")),
+    )
+    op.create_table(
+        "document_revisions",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "original",
+                "text",
+                "insertion",
+                "move",
+                "deletion",
+                "term_replacement",
+                "rewrite",
+                "restore",
+                "undo",
+                name="revisionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "body", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_document_revisions_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("document_id", "number", name=op.f("pk_document_revisions")),
+    )
+    op.create_table(
+        "document_rewrites",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "suggestion", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_document_rewrites_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("document_id", "id", name=op.f("pk_document_rewrites")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("document_rewrites")
+    op.drop_table("document_revisions")
+    op.drop_table("document_requests")
     op.drop_index(op.f("ix_stored_files_attachment_id"), table_name="stored_files")
     op.drop_table("stored_files")
     op.drop_index(
