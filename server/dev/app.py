@@ -1,5 +1,7 @@
 """Dev entry: the application with stand-ins for every external service."""
 
+from functools import cache
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -7,12 +9,15 @@ from dev import routes
 from dev.language_model import FakeLanguageModel
 from dev.mailer import ConsoleMailer
 from dev.settings import DevSettings
+from dev.text_recognizer import FixedTextRecognizer
 from wherein.app import create_app
 from wherein.context import Services
 from wherein.core.settings import load_settings
 from wherein.integrations.chat_completions import ChatCompletionsModel, ChatCompletionsSettings
 from wherein.integrations.file_storage import FileStorage
 from wherein.integrations.language_model import LanguageModel
+from wherein.integrations.tesseract.recognizer import TesseractRecognizer, list_missing_models
+from wherein.integrations.text_recognizer import TextRecognizer
 
 
 def create_language_model(settings: DevSettings) -> LanguageModel:
@@ -21,11 +26,20 @@ def create_language_model(settings: DevSettings) -> LanguageModel:
     return FakeLanguageModel(settings.sample_latency_seconds)
 
 
+@cache
+def create_text_recognizer() -> TextRecognizer:
+    if missing_models := list_missing_models():
+        print(f"Tesseract lacks {', '.join(missing_models)}: images and scans get a fixed text.")
+        return FixedTextRecognizer()
+    return TesseractRecognizer()
+
+
 def create_dev_services(settings: DevSettings) -> Services:
     return Services(
         language_model=create_language_model(settings),
         mailer=ConsoleMailer(),
         file_storage=FileStorage(settings.storage_directory),
+        text_recognizer=create_text_recognizer(),
     )
 
 

@@ -12,6 +12,7 @@ from wherein.core.settings import Settings
 from wherein.integrations.file_storage import FileStorage
 from wherein.integrations.language_model import LanguageModel
 from wherein.integrations.mailer import Mailer
+from wherein.integrations.text_recognizer import TextRecognizer
 
 
 @dataclass(frozen=True)
@@ -19,6 +20,7 @@ class Services:
     language_model: LanguageModel
     mailer: Mailer
     file_storage: FileStorage
+    text_recognizer: TextRecognizer
 
 
 @dataclass(frozen=True)

@@ -4,11 +4,13 @@ import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 from datetime import datetime
+from functools import partial
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wherein.accounts.authentication import delete_expired_sessions
 from wherein.accounts.sign_in_codes import delete_expired_codes
+from wherein.attachments.cleanup import delete_orphaned_files, fail_stuck_extractions
 from wherein.context import AppContext
 from wherein.core.clock import get_current_time
 from wherein.core.rate_limits import delete_expired_counters
@@ -25,6 +27,8 @@ def list_jobs(context: AppContext) -> dict[str, Job]:
     return {
         "refund_overdue_runs": refund_overdue_runs,
         "expire_lots": expire_lots,
+        "fail_stuck_extractions": fail_stuck_extractions,
+        "delete_orphaned_files": partial(delete_orphaned_files, context.services.file_storage),
         "delete_expired_codes": delete_expired_codes,
         "delete_expired_sessions": delete_expired_sessions,
         "delete_expired_counters": delete_expired_counters,

@@ -9,6 +9,13 @@ from wherein.core.settings import Settings, load_settings
 from wherein.integrations.chat_completions import ChatCompletionsModel, ChatCompletionsSettings
 from wherein.integrations.file_storage import FileStorage
 from wherein.integrations.mailer import SmtpMailer, SmtpSettings
+from wherein.integrations.tesseract.recognizer import TesseractRecognizer, list_missing_models
+
+
+def create_text_recognizer() -> TesseractRecognizer:
+    if missing_models := list_missing_models():
+        raise SystemExit(f"Install Tesseract with these models: {', '.join(missing_models)}.")
+    return TesseractRecognizer()
 
 
 def create_production_app() -> FastAPI:
@@ -18,6 +25,7 @@ def create_production_app() -> FastAPI:
         language_model=ChatCompletionsModel(load_settings(ChatCompletionsSettings)),
         mailer=SmtpMailer(load_settings(SmtpSettings)),
         file_storage=FileStorage(settings.storage_directory),
+        text_recognizer=create_text_recognizer(),
     )
     return create_app(settings, services)
 

@@ -1,7 +1,19 @@
 import asyncio
+import os
 import secrets
 from collections.abc import Iterable
 from pathlib import Path
+
+
+def create_storage_key() -> str:
+    return secrets.token_hex(16)
+
+
+def write_durably(path: Path, content: bytes) -> None:
+    with path.open("xb") as file:
+        file.write(content)
+        file.flush()
+        os.fsync(file.fileno())
 
 
 class FileStorage:
@@ -14,10 +26,8 @@ class FileStorage:
     def get_path(self, key: str) -> Path:
         return self.directory / key
 
-    async def save_file(self, content: bytes) -> str:
-        key = secrets.token_hex(16)
-        await asyncio.to_thread(self.get_path(key).write_bytes, content)
-        return key
+    async def save_file(self, key: str, content: bytes) -> None:
+        await asyncio.to_thread(write_durably, self.get_path(key), content)
 
     async def read_file(self, key: str) -> bytes:
         return await asyncio.to_thread(self.get_path(key).read_bytes)
