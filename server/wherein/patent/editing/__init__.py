@@ -1,0 +1,1 @@
+"""Pure editing operations on a draft. Each returns a new draft and leaves its input unchanged."""

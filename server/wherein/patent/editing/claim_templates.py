@@ -1,0 +1,99 @@
+"""The fixed words of a new dependent claim, in each office's style."""
+
+import re
+from dataclasses import dataclass
+
+from wherein.core.schema import Schema
+from wherein.patent.draft import Draft
+from wherein.patent.editing.dependencies import ClaimGraph
+from wherein.patent.languages import Language
+from wherein.patent.renumbering import format_reference
+
+# The subject of a claim lies within this many characters of its start or end.
+SUBJECT_WINDOW_LENGTH = 200
+
+
+class ClaimTemplate(Schema):
+    """The user types between `prefix` and `suffix`."""
+
+    prefix: str
+    suffix: str
+
+
+@dataclass(frozen=True, kw_only=True)
+class ClaimStyle:
+    prefix: str
+    suffix: str
+    # Group 1 of each pattern is the subject of the claim.
+    dependent_subject: str
+    independent_subject: str
+    is_subject_last: bool = False
+
+
+CLAIM_STYLES = {
+    Language.EN: ClaimStyle(
+        prefix="The {subject} of {reference}, wherein ",
+        suffix=".",
+        dependent_subject=(
+            r"^The ([^,:;]+?),? (?:of|according to|as \w+ in) (?:any|one|either|claim|the prec)"
+        ),
+        independent_subject=(
+            r"^An? ([^,:;.]+?)(?:[,:;.]|$| (?:for|of|comprising|having|including|with|that)\b)"
+        ),
+    ),
+    Language.ZH_HANS: ClaimStyle(
+        prefix="根据{reference}所述的{subject}，其特征在于，",
+        suffix="。",
+        dependent_subject=r"^(?:根据|如|按照)[^，,]*?所述的?([^，,：。]+)",
+        independent_subject=r"^一种(?:[^，,：。]*的)?([^，,：。]+)",
+    ),
+    Language.ZH_HANT: ClaimStyle(
+        prefix="如{reference}所述之{subject}，其中",
+        suffix="。",
+        dependent_subject=r"^(?:如|根據|依據)[^，,]*?[之的]([^，,：。]+)",
+        independent_subject=r"^一種(?:[^，,：。]*[之的])?([^，,：。]+)",
+    ),
+    Language.KO: ClaimStyle(
+        prefix="{reference}에 있어서,\n",
+        suffix=", {subject}.",
+        dependent_subject=r"(?s).*(?:[,\n]|[는된한진인]\s)\s*([^,.\n]+)\.?$",
+        independent_subject=r"(?s).*(?:[,\n]|[는된한진인]\s)\s*([^,.\n]+)\.?$",
+        is_subject_last=True,
+    ),
+    Language.JA: ClaimStyle(
+        prefix="",
+        suffix="、{reference}に記載の{subject}。",
+        dependent_subject=r"記載の([^、，。]+)。?$",
+        independent_subject=r"(?s).*(?:[、，\n]|備える|する|含む|備えた|なる)([^、，。\n]+)。?$",
+        is_subject_last=True,
+    ),
+}
+
+
+def match_subject(pattern: str, text: str, style: ClaimStyle) -> str | None:
+    text = text.strip()
+    window = (
+        text[-SUBJECT_WINDOW_LENGTH:] if style.is_subject_last else text[:SUBJECT_WINDOW_LENGTH]
+    )
+    match = re.search(pattern, window)
+    return match[1].strip() if match else None
+
+
+def find_subject(draft: Draft, graph: ClaimGraph, number: int) -> str:
+    """Prefer the name that existing dependent claims use; the title is the fallback."""
+    style = CLAIM_STYLES[draft.language]
+    for candidate in [number, *graph.list_children(number)]:
+        text = draft.claims[candidate - 1].text
+        if subject := match_subject(style.dependent_subject, text, style):
+            return subject
+    text = draft.claims[number - 1].text
+    return match_subject(style.independent_subject, text, style) or draft.title.text
+
+
+def build_dependent_template(draft: Draft, graph: ClaimGraph, parent_number: int) -> ClaimTemplate:
+    style = CLAIM_STYLES[draft.language]
+    values = {
+        "subject": find_subject(draft, graph, parent_number),
+        "reference": format_reference([parent_number], draft.language),
+    }
+    return ClaimTemplate(prefix=style.prefix.format(**values), suffix=style.suffix.format(**values))
