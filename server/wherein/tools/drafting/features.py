@@ -1,0 +1,67 @@
+"""Traces each claimed feature to the user's own words."""
+
+import re
+from collections.abc import Sequence
+
+from wherein.patent.checks.additions import find_feature_name
+from wherein.patent.claim_references import find_claim_references
+from wherein.patent.draft import Claim, Feature
+from wherein.patent.languages import Language
+from wherein.patent.quotes import find_quote
+from wherein.tools.drafting.normalization import normalize_phrase
+from wherein.tools.drafting.replies import ClaimReply, FeatureReply
+
+# Models close a quote with punctuation that its source does not have at that index.
+QUOTE_DELIMITERS = " .,;…。，；、"
+CLAUSE_DELIMITER = re.compile(r"[\n，；：。、]|[,;:.](?!\d)")
+
+
+def verify_feature(reply: FeatureReply, number: int, disclosure: str) -> Feature:
+    """Keep the quote, as `disclosure` spells it, only if it occurs there."""
+    span = find_quote((reply.quote or "").strip(QUOTE_DELIMITERS), disclosure)
+    quote = disclosure[span.start : span.end] if span else None
+    return Feature(id=f"f{number}", name=normalize_phrase(reply.name), quote=quote)
+
+
+def find_main_clause(claim_text: str, language: Language) -> str:
+    """Return the longest clause, preferring those that cite no claim."""
+    clauses = filter(None, map(str.strip, CLAUSE_DELIMITER.split(claim_text)))
+    return max(
+        clauses,
+        key=lambda clause: (not find_claim_references(clause, language), len(clause)),
+        default=claim_text,
+    )
+
+
+def is_traceable(claim_text: str, features: Sequence[Feature]) -> bool:
+    """The checks report an unquoted feature only where its name occurs in the claim."""
+    unquoted = [feature for feature in features if feature.quote is None]
+    if not unquoted:
+        return bool(features)
+    return any(find_feature_name(feature.name, claim_text) for feature in unquoted)
+
+
+def link_features(
+    replies: Sequence[ClaimReply],
+    outline_features: Sequence[Feature],
+    disclosure: str,
+    language: Language,
+) -> tuple[list[Claim], list[Feature]]:
+    """Return the claims, and `outline_features` extended by those that only the claims name.
+
+    A claim that cannot be traced gets an unquoted feature, so it is reported as an AI addition.
+    """
+    features = list(outline_features)
+    claims = []
+    for reply in replies:
+        recited = [feature for feature in outline_features if feature.id in reply.feature_ids]
+        for other_feature in reply.other_features:
+            features.append(verify_feature(other_feature, len(features) + 1, disclosure))
+            recited.append(features[-1])
+        if not is_traceable(reply.text, recited):
+            clause = FeatureReply(name=find_main_clause(reply.text, language), quote=None)
+            features.append(verify_feature(clause, len(features) + 1, disclosure))
+            recited.append(features[-1])
+        feature_ids = [feature.id for feature in recited]
+        claims.append(Claim(id=f"claim-{reply.number}", text=reply.text, feature_ids=feature_ids))
+    return claims, features

@@ -1,0 +1,139 @@
+"""Step 1: reads the disclosure into the terms, features and topics that later steps share."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import partial
+from itertools import count
+
+from wherein.integrations.language_model import InputImage
+from wherein.patent.draft import Feature, Term
+from wherein.patent.languages import LANGUAGE_NAMES, Language
+from wherein.patent.patterns import fold_width
+from wherein.patent.scripts import is_written_in
+from wherein.tools.context import ToolContext
+from wherein.tools.drafting.disclosure import build_disclosure
+from wherein.tools.drafting.features import verify_feature
+from wherein.tools.drafting.lengths import (
+    MAX_TOPIC_COUNT,
+    compute_topic_limit,
+    count_disclosure_words,
+)
+from wherein.tools.drafting.normalization import normalize_phrase
+from wherein.tools.drafting.replies import OUTLINE_PROMPT, OutlineReply, TermReply, TopicReply
+from wherein.tools.drafting.schemas import DraftingInput
+from wherein.tools.generation import generate_reply
+
+MIN_CLAIM_COUNT_FOR_TWO_SUBJECTS = 6
+
+
+@dataclass(frozen=True)
+class Topic:
+    name: str
+    features: list[Feature]
+
+
+@dataclass(frozen=True)
+class Outline:
+    disclosure: str
+    direction: str | None
+    title: str
+    problem: str
+    inventive_concept: str
+    # What each independent claim protects, such as a product and a method.
+    subjects: list[str]
+    terms: list[Term]
+    topics: list[Topic]
+    # The drawings that the model saw, and what it found in each. Empty for a text-only model.
+    images: list[InputImage]
+    figure_notes: list[str]
+
+    @property
+    def features(self) -> list[Feature]:
+        return [feature for topic in self.topics for feature in topic.features]
+
+    def build_prompt_data(self) -> dict[str, object]:
+        return {
+            "disclosure": self.disclosure,
+            "direction": self.direction,
+            "title": self.title,
+            "problem": self.problem,
+            "inventiveConcept": self.inventive_concept,
+            "terms": self.terms,
+            "features": self.features,
+        }
+
+
+def find_outline_problems(reply: OutlineReply, language: Language, image_count: int) -> list[str]:
+    problems = []
+    names = [*reply.subjects, *(term.name for term in reply.terms)]
+    if not is_written_in(reply.title, language) or not is_written_in(
+        " ".join([reply.inventive_concept, *names]), language
+    ):
+        problems.append(f"Everything but the quotes must be in {LANGUAGE_NAMES[language]}.")
+    if len(reply.figures) < image_count:
+        problems.append(f"figures must have {image_count} entries, one for each image.")
+    return problems
+
+
+def build_terms(replies: Sequence[TermReply]) -> list[Term]:
+    """Drop repeated names, and give each numeral to the first part that has it."""
+    terms: dict[str, Term] = {}
+    for reply in replies:
+        name = normalize_phrase(reply.name)
+        numeral = fold_width(reply.numeral or "").strip("() ")
+        is_free = numeral and all(term.numeral != numeral for term in terms.values())
+        if name:
+            terms.setdefault(name.casefold(), Term(name=name, numeral=numeral if is_free else None))
+    return list(terms.values())
+
+
+def build_topics(replies: Sequence[TopicReply], disclosure: str) -> list[Topic]:
+    """Each topic costs a request, so those past MAX_TOPIC_COUNT merge into the last."""
+    numbers = count(1)
+    topics: list[Topic] = []
+    for reply in replies:
+        name = normalize_phrase(reply.name)
+        features = [verify_feature(item, next(numbers), disclosure) for item in reply.features]
+        if len(topics) < MAX_TOPIC_COUNT:
+            topics.append(Topic(name, features))
+        else:
+            topics[-1] = Topic(f"{topics[-1].name}; {name}", topics[-1].features + features)
+    return topics
+
+
+async def write_outline(tool_input: DraftingInput, context: ToolContext) -> Outline:
+    disclosure = build_disclosure(tool_input, context.sources)
+    drawings = [source.drawing for source in context.sources.attachments if source.drawing]
+    images = drawings if context.model.accepts_images else []
+    subject_limit = 2 if tool_input.claim_count >= MIN_CLAIM_COUNT_FOR_TWO_SUBJECTS else 1
+    reply = await generate_reply(
+        context,
+        OUTLINE_PROMPT,
+        {
+            "disclosure": disclosure,
+            "direction": tool_input.direction,
+            "fieldOfArt": tool_input.field_of_art,
+            "imageCount": len(images),
+        },
+        variables={
+            "subject_limit": subject_limit,
+            "topic_limit": compute_topic_limit(count_disclosure_words(disclosure)),
+            "figure_count": len(images),
+        },
+        images=images,
+        find_problems=partial(
+            find_outline_problems, language=context.output_language, image_count=len(images)
+        ),
+    )
+    return Outline(
+        disclosure=disclosure,
+        direction=tool_input.direction,
+        title=normalize_phrase(reply.title).rstrip(".。"),
+        problem=reply.problem,
+        inventive_concept=reply.inventive_concept,
+        subjects=list(dict.fromkeys(reply.subjects))[:subject_limit],
+        terms=build_terms(reply.terms),
+        topics=build_topics(reply.topics, disclosure),
+        images=images,
+        figure_notes=reply.figures[: len(images)],
+    )

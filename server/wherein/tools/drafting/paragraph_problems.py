@@ -1,0 +1,49 @@
+"""Checks the paragraphs of one reply and words each problem for the retry."""
+
+from wherein.patent.checks.limits import check_abstract_length
+from wherein.patent.checks.term_support import check_term_support
+from wherein.patent.citations import find_missing_figures, find_unsupplied_patent_numbers
+from wherein.patent.draft import Block
+from wherein.patent.languages import LANGUAGE_NAMES, Language
+from wherein.patent.offices import OFFICE_BY_LANGUAGE
+from wherein.patent.parsed_claim import ParsedClaim
+from wherein.patent.scripts import is_written_in
+from wherein.tools.drafting.outline import Outline
+
+
+def find_language_problems(paragraphs: list[str], language: Language) -> list[str]:
+    if is_written_in("\n".join(paragraphs), language):
+        return []
+    return [f"The text is not in {LANGUAGE_NAMES[language]}."]
+
+
+def find_fatal_problems(paragraphs: list[str], language: Language) -> list[str]:
+    return find_language_problems(paragraphs, language) if paragraphs else ["The text is empty."]
+
+
+def find_citation_problems(paragraphs: list[str], outline: Outline) -> list[str]:
+    text = "\n".join(paragraphs)
+    documents = find_unsupplied_patent_numbers(text, outline.disclosure)
+    figures = find_missing_figures(text, len(outline.images))
+    return [
+        f'"{text[start:end]}" was not supplied. Remove the citation and whatever relies on it.'
+        for start, end in [*documents, *figures]
+    ]
+
+
+def find_support_problems(
+    paragraphs: list[str], claims: list[ParsedClaim], language: Language
+) -> list[str]:
+    blocks = [Block(id=str(index), text=text) for index, text in enumerate(paragraphs)]
+    return [
+        f'Claim {finding.claim_number} recites "{finding.excerpt}". Describe it in those words.'
+        for finding in check_term_support(claims, blocks, language)
+    ]
+
+
+def find_abstract_problems(paragraphs: list[str], language: Language) -> list[str]:
+    abstract = Block(id="abstract", text=" ".join(paragraphs))
+    return [
+        "The abstract has {count} {unit}; the limit is {limit}.".format_map(finding.params)
+        for finding in check_abstract_length(abstract, OFFICE_BY_LANGUAGE[language])
+    ]
