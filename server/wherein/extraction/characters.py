@@ -1,0 +1,32 @@
+"""Character-level cleanup that every format's text receives."""
+
+import re
+import unicodedata
+
+CONTROL_CHARACTER = re.compile("[\x00-\x08\x0e-\x1f\x7f\xad\ud800-\udfff\ufeff\ufffe\uffff]")
+# PDF fonts often map a Han character to the identical-looking Kangxi radical, and "fi" to a
+# ligature. Either would defeat term matching.
+PRESENTATION_FORM = re.compile("[\u2f00-\u2fd5\ufb00-\ufb06]")
+BLANK_LINES = re.compile(r"\n{3,}")
+
+# Word and its PDF output store a character of the Symbol font at U+F000 plus its code.
+SYMBOL_FONT_OFFSET = 0xF000
+SYMBOL_FONT_RANGES = {
+    0x28: "()∗+,−./0123456789:;<=>?",
+    0x41: "ΑΒΧΔΕΦΓΗΙϑΚΛΜΝΟΠΘΡΣΤΥςΩΞΨΖ",
+    0x61: "αβχδεφγηιϕκλμνοπθρστυϖωξψζ{|}~",
+    0xA2: "′≤⁄∞",
+    0xAB: "↔←↑→↓°±″≥×∝∂•÷≠≡≈",
+}
+SYMBOL_FONT_TABLE = {
+    SYMBOL_FONT_OFFSET + first_code + index: character
+    for first_code, characters in SYMBOL_FONT_RANGES.items()
+    for index, character in enumerate(characters)
+}
+
+
+def normalize_text(text: str) -> str:
+    text = CONTROL_CHARACTER.sub("", text).translate(SYMBOL_FONT_TABLE)
+    text = PRESENTATION_FORM.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
+    text = "\n".join(line.rstrip() for line in text.splitlines())
+    return unicodedata.normalize("NFC", BLANK_LINES.sub("\n\n", text)).strip()

@@ -1,0 +1,1 @@
+"""Reads a DOCX file as Word displays it with all tracked changes accepted."""
