@@ -2,14 +2,18 @@
 
 import re
 from dataclasses import dataclass
+from itertools import pairwise
 
 from wherein.patent.claim_parser import LINE_FINAL_PERIOD, PARAGRAPH_LABEL, extract_claims
 from wherein.patent.draft import Block
-from wherein.patent.headings import Part, PartKind
+from wherein.patent.headings import DESCRIPTION_KINDS, FIELD_CODE, Part, PartKind
 from wherein.patent.languages import Language
 from wherein.patent.parsed_claim import ParsedClaim
 
 PARAGRAPH_BREAK = re.compile(r"(?<=[.。．])\n|\n\n")
+TITLE_END = re.compile(rf"\n(?:\n|{FIELD_CODE})")
+# One or two lines with no sentence punctuation.
+UNHEADED_TITLE = re.compile(r"[^\n.。．:：]++(?:\n[^\n.。．:：]++)?")
 # 【課題】 and 【解決手段】 inside a Japanese abstract.
 SUBHEADING = re.compile(r"【[^】\n]{1,20}】")
 # Shorter text without a heading is a cover note or a disclaimer, not a description.
@@ -24,6 +28,8 @@ class Application:
     abstract: Block | None
     claims: list[ParsedClaim]
     paragraphs: list[Block]
+    # The IDs of the paragraphs that describe prior art.
+    background_ids: set[str]
 
 
 def parse_application(text: str, language: Language) -> Application:
@@ -31,14 +37,18 @@ def parse_application(text: str, language: Language) -> Application:
     parts = [part for part in all_parts if part.text.strip()]
     title = find_title(parts)
     abstract = find_abstract(parts)
+    paragraphs = {
+        f"paragraph-{number}": paragraph
+        for number, paragraph in enumerate(find_paragraphs(parts), start=1)
+    }
     return Application(
         title=Block(id="title", text=title) if title else None,
         abstract=Block(id="abstract", text=abstract) if abstract else None,
         claims=claims,
-        paragraphs=[
-            Block(id=f"paragraph-{number}", text=paragraph)
-            for number, paragraph in enumerate(find_paragraphs(parts), start=1)
-        ],
+        paragraphs=[Block(id=block_id, text=part.text) for block_id, part in paragraphs.items()],
+        background_ids={
+            block_id for block_id, part in paragraphs.items() if part.kind is PartKind.BACKGROUND
+        },
     )
 
 
@@ -49,13 +59,12 @@ def list_texts(parts: list[Part], kind: PartKind | None) -> list[str]:
 def find_title(parts: list[Part]) -> str | None:
     """Return the text under a title heading, or else the line before the description starts."""
     if titles := list_texts(parts, PartKind.TITLE):
-        return titles[0].split("\n\n")[0]
-    kinds = [part.kind for part in parts]
-    if PartKind.DESCRIPTION not in kinds:
-        return None
-    unheaded_texts = list_texts(parts[: kinds.index(PartKind.DESCRIPTION)], None)
-    last_line = unheaded_texts[-1].splitlines()[-1] if unheaded_texts else ""
-    return None if LINE_FINAL_PERIOD.search(last_line) else last_line
+        return TITLE_END.split(titles[0], maxsplit=1)[0]
+    for part, next_part in pairwise(parts):
+        if part.kind is None and next_part.kind in DESCRIPTION_KINDS:
+            last_paragraph = PARAGRAPH_BREAK.split(part.text.strip())[-1].strip()
+            return last_paragraph if UNHEADED_TITLE.fullmatch(last_paragraph) else None
+    return None
 
 
 def find_abstract(parts: list[Part]) -> str | None:
@@ -69,16 +78,16 @@ def find_abstract(parts: list[Part]) -> str | None:
     return paragraph[:end].strip()
 
 
-def split_paragraphs(texts: list[str]) -> list[str]:
+def split_paragraphs(part: Part) -> list[Part]:
+    separator = PARAGRAPH_LABEL if PARAGRAPH_LABEL.search(part.text) else PARAGRAPH_BREAK
+    return [Part(part.kind, text.strip()) for text in separator.split(part.text) if text.strip()]
+
+
+def find_paragraphs(parts: list[Part]) -> list[Part]:
     paragraphs = []
-    for text in texts:
-        separator = PARAGRAPH_LABEL if PARAGRAPH_LABEL.search(text) else PARAGRAPH_BREAK
-        paragraphs += [paragraph.strip() for paragraph in separator.split(text)]
-    return [paragraph for paragraph in paragraphs if paragraph]
-
-
-def find_paragraphs(parts: list[Part]) -> list[str]:
-    unheaded_paragraphs = split_paragraphs(list_texts(parts, None))
-    if len(unheaded_paragraphs) < MIN_UNHEADED_PARAGRAPH_COUNT:
-        unheaded_paragraphs = []
-    return unheaded_paragraphs + split_paragraphs(list_texts(parts, PartKind.DESCRIPTION))
+    for part in parts:
+        part_paragraphs = split_paragraphs(part)
+        is_long = len(part_paragraphs) >= MIN_UNHEADED_PARAGRAPH_COUNT
+        if part.kind in DESCRIPTION_KINDS or (part.kind is None and is_long):
+            paragraphs += part_paragraphs
+    return paragraphs

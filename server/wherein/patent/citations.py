@@ -4,8 +4,8 @@ import re
 from functools import lru_cache
 
 from wherein.patent.findings import Span
-from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import SPACE, fold_width
+from wherein.patent.lexicons import CONNECTOR_WORD, FIGURE_KEYWORD, LEXICONS
+from wherein.patent.patterns import SPACE, WORD_START, fold_width
 from wherein.patent.units import UNIT
 
 COUNTRY_CODE = r"(?:PCT/[A-Z]{2}|U\.S\.|US|EP|WO|CN|ZL|TW|KR|JP|DE|GB|FR|CA|AU)(?:-[ABU]\d?)?"
@@ -15,29 +15,26 @@ PREFIX = rf"(?:(?<![A-Za-z]){COUNTRY_CODE}|(?i:{DOCUMENT_KEYWORD}))"
 SERIAL_NUMBER = r"(?:RE|[DIM])?\d++(?:[/-]\d++|[, ]\d{3}(?!\d)|(?<=\d{4}) \d{6,7}(?!\d)){0,4}+"
 CHECK_DIGIT = r"(?<=\d{8})\.[\dX](?!\d)"
 KIND_CODE = r" ?[ABCUY]\d(?!\d)|[ABCUY](?![A-Za-z])| [ABCUY](?! ?[A-Za-z])"
-NUMBER = rf"(?P<serial>{SERIAL_NUMBER})(?:{CHECK_DIGIT})?(?:{KIND_CODE})?[号號호]?"
+NUMBER = rf"(?P<number>{SERIAL_NUMBER})(?:{CHECK_DIGIT})?(?:{KIND_CODE})?[号號호]?"
 KOREAN_NUMBER_START = r"(?<![\d-])(?=[12]0-(?:\d{4}-)?\d{7}(?!\d))"
-PATENT_NUMBER = re.compile(rf"(?:(?:{PREFIX}[\s:#-]{{0,3}}+){{1,4}}|{KOREAN_NUMBER_START}){NUMBER}")
+PATENT_NUMBER = re.compile(
+    rf"{WORD_START}(?:(?:{PREFIX}[\s:#-]{{0,3}}+){{1,4}}|{KOREAN_NUMBER_START}){NUMBER}"
+)
 NEXT_PATENT_NUMBER = re.compile(rf"(?:[,;、]|,? and|,? or){SPACE}{NUMBER}(?! ?{UNIT})")
 ANY_SERIAL_NUMBER = re.compile(SERIAL_NUMBER)
 # Every serial number has one, so text without one needs no further search.
 DIGIT_GROUP = re.compile(r"\d[, ]?\d{3}")
 NON_DIGITS = re.compile(r"\D+")
 YEAR_AND_ZEROS = re.compile(r"^((?:19|20)\d\d)0+")
-KOREAN_TYPE_CODE = re.compile(r"^[12]0(?=\d{7}$|(?:19|20)\d{9}$)")
+KOREAN_TYPE_CODE = re.compile(r"^10(?=\d{7}$)|^[12]0(?=(?:19|20)\d{9}$)")
 YEAR_RANGE = re.compile(r"(?:19|20)\d\d[-/](?:19|20)\d\d")
 MIN_DIGIT_COUNT = 6
 
-FIGURE_KEYWORD = "|".join(lexicon.figure_keyword for lexicon in LEXICONS.values())
-FIGURE_CONNECTOR = "|".join(
-    f"{words.range_connector}|{words.and_connector}|{words.or_connector}"
-    for words in (lexicon.references for lexicon in LEXICONS.values())
-)
 COUNTER = "|".join(lexicon.counters for lexicon in LEXICONS.values())
 FIGURE_NUMBER = r"(?P<number>\d{1,3}+)(?!\.?\d)(?:[A-Za-z](?![A-Za-z]))?"
-FIGURE = re.compile(rf"(?i:{FIGURE_KEYWORD})\s?{FIGURE_NUMBER}")
+FIGURE = re.compile(rf"(?:{FIGURE_KEYWORD})\s?{FIGURE_NUMBER}")
 NEXT_FIGURE = re.compile(
-    rf" ?(?:[-~、]|,? ?(?:{FIGURE_CONNECTOR})|,(?= ?\d++(?:,| and| or))) ?"
+    rf" ?(?:[-~、]|,? ?(?:{CONNECTOR_WORD})|,(?= ?\d++(?:,| and| or))) ?"
     rf"(?!\d++ (?:{UNIT})|\d++ ?(?:{COUNTER})){FIGURE_NUMBER}"
 )
 
@@ -52,21 +49,32 @@ def is_serial_number(text: str) -> bool:
     return len(NON_DIGITS.sub("", text)) >= MIN_DIGIT_COUNT and not YEAR_RANGE.fullmatch(text)
 
 
+def find_listed_numbers(
+    text: str, first_pattern: re.Pattern[str], next_pattern: re.Pattern[str]
+) -> dict[Span, str]:
+    """Return the `number` groups by span. "FIGS. 1-3" has the spans "FIGS. 1" and "3"."""
+    numbers = {}
+    index = 0
+    while first := first_pattern.search(text, index):
+        numbers[Span(*first.span())] = first["number"]
+        index = first.end()
+        while match := next_pattern.match(text, index):
+            index = match.end()
+            numbers[Span(match.start("number"), index)] = match["number"]
+    return numbers
+
+
 def find_serial_numbers(text: str) -> dict[Span, str]:
     """Return the normalized serial number of each patent citation, by the citation's span."""
     folded_text = fold_width(text)
     if not DIGIT_GROUP.search(folded_text):
         return {}
-    serial_numbers = {}
-    for first in PATENT_NUMBER.finditer(folded_text):
-        match: re.Match[str] | None = first
-        while match and is_serial_number(match["serial"]):
-            span = Span(first.start() if match is first else match.start("serial"), match.end())
-            if span in serial_numbers:
-                break
-            serial_numbers[span] = normalize_serial_number(match["serial"])
-            match = NEXT_PATENT_NUMBER.match(folded_text, match.end())
-    return serial_numbers
+    numbers = find_listed_numbers(folded_text, PATENT_NUMBER, NEXT_PATENT_NUMBER)
+    return {
+        span: normalize_serial_number(number)
+        for span, number in numbers.items()
+        if is_serial_number(number)
+    }
 
 
 def find_patent_numbers(text: str) -> list[Span]:
@@ -77,8 +85,10 @@ def find_patent_numbers(text: str) -> list[Span]:
 @lru_cache(maxsize=4)
 def collect_supplied_numbers(source: str) -> frozenset[str]:
     """Any number counts, since users often leave out the country code."""
-    numbers = filter(is_serial_number, ANY_SERIAL_NUMBER.findall(fold_width(source)))
-    return frozenset(map(normalize_serial_number, numbers))
+    numbers = ANY_SERIAL_NUMBER.findall(fold_width(source))
+    # A slash may be part of one number or may separate two.
+    numbers += [piece for number in numbers for piece in number.split("/")]
+    return frozenset(map(normalize_serial_number, filter(is_serial_number, numbers)))
 
 
 def find_unsupplied_patent_numbers(text: str, source: str) -> list[Span]:
@@ -90,20 +100,7 @@ def find_unsupplied_patent_numbers(text: str, source: str) -> list[Span]:
     ]
 
 
-def find_figure_numbers(text: str) -> dict[Span, int]:
-    """Return the cited figure numbers by span. "FIGS. 1-3" has the spans "FIGS. 1" and "3"."""
-    folded_text = fold_width(text)
-    numbers = {}
-    for first in FIGURE.finditer(folded_text):
-        match: re.Match[str] | None = first
-        while match:
-            span = Span(first.start() if match is first else match.start("number"), match.end())
-            numbers[span] = int(match["number"])
-            match = NEXT_FIGURE.match(folded_text, match.end())
-    return numbers
-
-
 def find_missing_figures(text: str, figure_count: int) -> list[Span]:
     """Return the citations in `text` of figures outside 1 to `figure_count`."""
-    numbers = find_figure_numbers(text)
-    return [span for span, number in numbers.items() if not 1 <= number <= figure_count]
+    numbers = find_listed_numbers(fold_width(text), FIGURE, NEXT_FIGURE)
+    return [span for span, number in numbers.items() if not 1 <= int(number) <= figure_count]

@@ -4,7 +4,6 @@ import re
 from dataclasses import dataclass
 from enum import Enum, auto
 from functools import cache
-from itertools import pairwise
 
 from wherein.patent.claim_references import compile_grammar, find_claim_references
 from wherein.patent.findings import Span
@@ -15,8 +14,9 @@ from wherein.patent.sentences import SENTENCE_END
 
 KEYWORD = rf"(?:(?i:claims?)|{match_cjk_words('請求項, 청구항, 权利要求, 權利要求')})"
 NUMBERS = r"(?P<number>[1-9]\d{0,3}+)(?:\.? ?(?:[-~]|to|내지|至|乃至) ?(?P<last>\d{1,9}+))?(?!\d)"
-# What follows "청구항 1" or "claim 1" when it is a reference at the start of a line.
-REFERENCE_CONTINUATION = rf" *+[a-z,、~-]|{SPACE}(?:[에의중및]\s|에[있서따]|또는|내지|所述|[或至之]|に?記載|の|又は|または)"
+# What follows "청구항 1" when it is a reference, not a label.
+CJK_CONTINUATION = r"[에의중및]\s|에[있서따]|또는|내지|所述|[或至之]|に?記載|の|又は|または"
+REFERENCE_CONTINUATION = rf" *+[,、~-]|{SPACE}(?:{CJK_CONTINUATION})"
 BRACKETED_START = rf"(?P<bracket>[【\[]{SPACE}(?:{KEYWORD}|第){SPACE})"
 BRACKETED_END = rf"{SPACE}項?[】\]]"
 MARK = r" *+(?P<mark>[.、:](?!\d)|\))"
@@ -27,6 +27,7 @@ LABEL = re.compile(
     rf"(?<![\dA-Za-z]){MARKDOWN_BOLD}(?:{BRACKETED_START}|(?P<keyword>{KEYWORD}) *+|\()?"
     rf"{NUMBERS}(?(bracket){BRACKETED_END}|(?:{MARK}|{UNMARKED_END})){MARKDOWN_BOLD}"
 )
+MAX_REFERENCE_LENGTH = 100
 # The evidence that a number needs to be a label; see `count_evidence`.
 MIN_EVIDENCE = 3
 MIN_EVIDENCE_IN_OTHER_STYLE = 5
@@ -115,31 +116,41 @@ def read_label(
     )
 
 
+def is_cited_number(match: re.Match[str], language: Language) -> bool:
+    """Whether the number ends a reference, as in "the arm of claim 1."."""
+    preceding_text = match.string[
+        max(0, match.start() - MAX_REFERENCE_LENGTH) : match.end("number")
+    ]
+    references = find_claim_references(preceding_text, language)
+    return bool(references) and references[-1].span.end == len(preceding_text)
+
+
+def is_candidate(match: re.Match[str], sentence_ends: set[int], language: Language) -> bool:
+    text, start = match.string, match.start()
+    if match["bracket"] or compile_claim_patterns(language).status.match(text, match.end()):
+        return True
+    if match["last"]:
+        return False
+    follows_sentence = start == 0 or not sentence_ends.isdisjoint((start, start - 1))
+    is_at_boundary = follows_sentence or text[start - 1] == "\n"
+    if keyword := match["keyword"]:
+        # "Claim 2 The arm" is a label; "claim 2" and "Claim 2 wherein" are references.
+        next_character = text[match.end() : match.end() + 2].strip()
+        is_in_sentence = keyword.islower() or (next_character.islower() and not match["mark"])
+        return not keyword.isascii() or (is_at_boundary and not is_in_sentence)
+    # Inside a sentence, "2)" and "2、" are reference numerals.
+    has_mark = match["mark"] == "." or (is_at_boundary and match["mark"] in (")", "、"))
+    return has_mark and (follows_sentence or not is_cited_number(match, language))
+
+
 def find_label_candidates(text: str, language: Language) -> list[Label]:
     folded_text = fold_width(text)
-    status_pattern = compile_claim_patterns(language).status
     sentence_ends = {match.end() for match in SENTENCE_END.finditer(folded_text)}
-    cited_starts = {
-        cited.span.start
-        for reference in find_claim_references(text, language)
-        for cited in reference.cited_numbers
-    }
-
-    def is_candidate(match: re.Match[str]) -> bool:
-        if match["bracket"] or status_pattern.match(folded_text, match.end()):
-            return True
-        start = match.start()
-        is_at_boundary = (
-            start == 0 or text[start - 1] == "\n" or bool({start, start - 1} & sentence_ends)
-        )
-        if match["last"] or not (match["keyword"] or match["mark"]):
-            return False
-        if match["keyword"]:
-            return is_at_boundary and not match["keyword"].islower()
-        is_cited = match.start("number") in cited_starts
-        return not is_cited and (is_at_boundary or match["mark"] != ")")
-
-    matches = list(filter(is_candidate, LABEL.finditer(folded_text)))
+    matches = [
+        match
+        for match in LABEL.finditer(folded_text)
+        if is_candidate(match, sentence_ends, language)
+    ]
     starts = [*(match.start() for match in matches), len(text)]
     return [
         read_label(match, next_start, sentence_ends, language)
@@ -147,17 +158,23 @@ def find_label_candidates(text: str, language: Language) -> list[Label]:
     ]
 
 
+def rate_first_label(label: Label, successor: Label | None) -> int:
+    has_keyword = label.style in (LabelStyle.BRACKETED, LabelStyle.KEYWORD)
+    is_at_boundary = label.starts_line or label.follows_sentence
+    if label.number != 1 or not (is_at_boundary or has_keyword or label.has_opening):
+        return 0
+    is_cited = successor is not None and successor.has_reference
+    return 2 * (has_keyword + is_cited + label.has_status) + label.has_transition
+
+
 def rate_first_labels(candidates: list[Label]) -> list[int]:
     """Return, for each candidate, the evidence that it starts the claims of a longer text."""
     ratings = []
-    for label, following in pairwise([*candidates, None]):
-        if label is None or label.number != 1 or not (label.starts_line or label.has_transition):
-            ratings.append(0)
-            continue
-        has_keyword = label.style in (LabelStyle.BRACKETED, LabelStyle.KEYWORD)
-        is_cited = following is not None and following.has_reference
-        ratings.append(2 * (has_keyword + is_cited + label.has_status) + label.has_transition)
-    return ratings
+    successors: dict[LabelStyle, Label] = {}
+    for label in reversed(candidates):
+        ratings.append(rate_first_label(label, successors.get(label.style)))
+        successors[label.style] = label
+    return ratings[::-1]
 
 
 def count_evidence(label: Label, previous: Label) -> int:

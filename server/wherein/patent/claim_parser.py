@@ -13,12 +13,13 @@ from wherein.patent.claim_labels import (
 )
 from wherein.patent.claim_references import get_parent_numbers
 from wherein.patent.draft import Block
-from wherein.patent.headings import Part, PartKind, split_at_headings
+from wherein.patent.headings import DESCRIPTION_KINDS, Part, PartKind, split_at_headings
 from wherein.patent.languages import Language
 from wherein.patent.parsed_claim import ParsedClaim
 
 PARAGRAPH_LABEL = re.compile(r"^[\[【［] ?\d{4,5} ?[\]】］]", re.MULTILINE)
 LINE_FINAL_PERIOD = re.compile(r"[.。．]$", re.MULTILINE)
+SENTENCE_FINAL_LINE_BREAK = re.compile(r"(?<=[.。．])\n")
 # After this many more sentences, the text is a description and not a faulty last claim.
 MIN_DESCRIPTION_SENTENCE_COUNT = 3
 # Outweighs every rating from `rate_first_labels`.
@@ -49,7 +50,7 @@ def parse_draft_claims(claims: Sequence[Block], language: Language) -> list[Pars
 
 
 def parse_claims(text: str, language: Language) -> list[ParsedClaim]:
-    """Return the numbered claims in `text`. Their IDs follow from position: "claim-1"."""
+    """Return the claims in `text`. Their IDs follow from position: "claim-1"."""
     return extract_claims(text, language).claims
 
 
@@ -57,7 +58,7 @@ def extract_claims(text: str, language: Language) -> ExtractedClaims:
     parts = merge_claims_parts(split_at_headings(text, language))
     start = find_claims_start(parts, language)
     if start is None:
-        return ExtractedClaims([], parts)
+        return extract_unnumbered_claims(parts, language)
     part = parts[start.part_index]
     preceding_parts, following_parts = parts[: start.part_index], parts[start.part_index + 1 :]
     labels = select_labels(start.candidates)
@@ -70,6 +71,23 @@ def extract_claims(text: str, language: Language) -> ExtractedClaims:
     ]
     remainder = [Part(part.kind, part.text[: labels[0].span.start]), Part(None, part.text[end:])]
     return ExtractedClaims(claims, [*preceding_parts, *remainder, *following_parts])
+
+
+def extract_unnumbered_claims(parts: list[Part], language: Language) -> ExtractedClaims:
+    """Number claims by position, since copying from a word processor drops automatic numbers."""
+    for index, part in enumerate(parts):
+        texts = [
+            text.strip() for text in SENTENCE_FINAL_LINE_BREAK.split(part.text) if text.strip()
+        ]
+        cites_first = len(texts) > 1 and get_parent_numbers(texts[1], language, 2) == [1]
+        if texts and (part.kind is PartKind.CLAIMS or (part.kind is None and cites_first)):
+            blocks = [
+                Block(id=f"claim-{position}", text=text)
+                for position, text in enumerate(texts, start=1)
+            ]
+            other_parts = [*parts[:index], *parts[index + 1 :]]
+            return ExtractedClaims(parse_draft_claims(blocks, language), other_parts)
+    return ExtractedClaims([], parts)
 
 
 def merge_claims_parts(parts: list[Part]) -> list[Part]:
@@ -93,7 +111,7 @@ def find_claims_start(parts: list[Part], language: Language) -> ClaimsStart | No
         first = candidates[0]
         starts_text = part.kind is None and first.span.start == 0
         reads_as_claim = first.has_transition or first.has_reference or first.has_status
-        if part.kind is PartKind.CLAIMS and (first.starts_line or not any(ratings)):
+        if part.kind is PartKind.CLAIMS and (first.starts_line or ratings[0] > 0):
             ratings[0] += 2 * HEADING_RATING
         elif starts_text:
             ratings[0] += HEADING_RATING if reads_as_claim else len(parts) == 1
@@ -111,10 +129,9 @@ def find_claims_end(text: str, last_claim_start: int, next_kind: PartKind | None
         return min([*sentence_ends, paragraph_label.start()])
     if next_kind is PartKind.ABSTRACT or not sentence_ends:
         return len(text)
-    if len(sentence_ends) > MIN_DESCRIPTION_SENTENCE_COUNT:
+    if next_kind in DESCRIPTION_KINDS or len(sentence_ends) > MIN_DESCRIPTION_SENTENCE_COUNT:
         return sentence_ends[0]
-    # The title may stand between the claims and the description's first heading.
-    return sentence_ends[-1] if next_kind is PartKind.DESCRIPTION else len(text)
+    return len(text)
 
 
 def create_claim(position: int, label: Label, text: str, language: Language) -> ParsedClaim:

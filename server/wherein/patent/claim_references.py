@@ -9,12 +9,14 @@ from functools import cache
 from wherein.patent.findings import Span
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import SPACE, fold_width
+from wherein.patent.patterns import SPACE, WORD_START, fold_width
 from wherein.patent.units import UNIT
 
 # Bounds the work per claim, so that "claims 1-999999999" costs no more than a real range.
 MAX_PARENT_COUNT = 300
 NUMBER = r"\d{1,9}+(?!\d)"
+# OCR often reads "claim 1" as "claim I" or "claim l".
+MISREAD_ONE = r"(?<= )(?-i:[Il])(?=[\s,])"
 
 
 class ReferenceKind(Enum):
@@ -86,7 +88,7 @@ def compile_grammar(language: Language) -> Grammar:
     leading_selector = f"(?:{words.selector})?" if words.is_selector_first else ""
     start = (
         rf"(?P<selector>{leading_selector})(?P<prefix>(?:{words.keyword}){SPACE})"
-        rf"(?P<number>{NUMBER}){suffix}"
+        rf"(?P<number>{NUMBER}|{MISREAD_ONE}){suffix}"
         rf"|(?>(?P<all>{words.all_preceding_claims})|{words.previous_claim})(?!{SPACE}\d)"
     )
     comma = rf"[,、]{SPACE}"
@@ -104,7 +106,7 @@ def compile_grammar(language: Language) -> Grammar:
         rf"(?P<number>{NUMBER})(?!{quantity}){suffix}"
     )
     return Grammar(
-        start=re.compile(start, re.IGNORECASE),
+        start=re.compile(f"{WORD_START}(?:{start})", re.IGNORECASE),
         next_number=re.compile(next_number, re.IGNORECASE),
         selector=re.compile("" if words.is_selector_first else words.selector),
     )
@@ -130,7 +132,7 @@ def get_original_text(text: str, match: re.Match[str], group: str) -> str:
 
 def read_cited_number(text: str, match: re.Match[str], connector: Connector | None) -> CitedNumber:
     return CitedNumber(
-        value=int(match["number"]),
+        value=int(match["number"]) if match["number"].isdigit() else 1,
         span=Span(*match.span("number")),
         is_full_width=not get_original_text(text, match, "number").isascii(),
         prefix=get_original_text(text, match, "prefix"),

@@ -7,21 +7,29 @@ from typing import NamedTuple
 
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import SPACE, fold_width
+from wherein.patent.patterns import INVISIBLE_CHARACTERS, SPACE, fold_width
 
-INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u2060\ufeff]")
+INVISIBLE_CHARACTER = re.compile(f"[{INVISIBLE_CHARACTERS}]")
 PAGE_NUMBER = r"- ?\d{1,4} ?-"
 PUBLICATION_NUMBER = r"(?:\d{1,3} )?(?:US|CN|EP|JP|TW|WO) ?\d[\d ,/-]{5,16}[ABCU]\d?"
+# The number of a field on the front page of a publication, such as (54) for the title.
+FIELD_CODE = r"[(【\[][1-8]\d[)】\]]"
+SECTION_NUMBER = r"(?:[\dA-Z]|[IVX]{2,4}|[一二三四五六七八九十])[.、]"
+MAX_PAGE_HEADER_LENGTH = 80
 
 
 class PartKind(Enum):
-    """The values are the names of the groups in the heading pattern."""
+    """The values are the field names of `HeadingPatterns`."""
 
     TITLE = "title"
     ABSTRACT = "abstract"
     CLAIMS = "claims"
+    BACKGROUND = "background"
     DESCRIPTION = "description"
     OTHER = "other"
+
+
+DESCRIPTION_KINDS = (PartKind.BACKGROUND, PartKind.DESCRIPTION)
 
 
 class Part(NamedTuple):
@@ -34,19 +42,13 @@ class Part(NamedTuple):
 @cache
 def compile_heading(language: Language) -> re.Pattern[str]:
     words = LEXICONS[language].headings
-    # Markdown, a section number, a front page's field code, or the JPO's document name tag.
-    decoration = (
-        rf"(?:[#*]++|\(\d\d\)|(?:\d|[IVX]{{1,4}}|[一二三四五六七八九十])[.、]|【書類名】){SPACE}"
-    )
-    name = (
-        f"(?P<title>{words.title})|(?P<abstract>{words.abstract})|(?P<claims>{words.claims})"
-        f"|(?P<description>{words.description})|(?P<other>{words.other})"
-    )
+    prefix = rf"(?:(?P<field>{FIELD_CODE})|[#*]++|{SECTION_NUMBER}|【書類名】){SPACE}"
+    name = "|".join(f"(?P<{kind.value}>{getattr(words, kind.value)})" for kind in PartKind)
     claim_count = rf"\(\d{{1,4}}\){SPACE}"
-    # Text may follow on the same line after a closing bracket or a colon.
-    end = r"(?:[】\]>:]++\**+|\**+:?$)"
+    # Text may follow on the same line after a closing bracket or a colon, or in a numbered field.
+    end = r"(?:[】\]>:]++\**+|\**+:?$|(?(field)(?<=\s)|(?!)))"
     return re.compile(
-        rf"(?:{decoration}){{0,2}}[【\[<]?{SPACE}(?:{name}){SPACE}(?:{claim_count})?{end}",
+        rf"(?:{prefix}){{0,2}}[【\[<]?{SPACE}(?:{name}){SPACE}(?:{claim_count})?{end}",
         re.IGNORECASE,
     )
 
@@ -62,11 +64,17 @@ def split_at_headings(text: str, language: Language) -> list[Part]:
     heading_pattern = compile_heading(language)
     page_header_pattern = compile_page_header(language)
     groups: list[tuple[PartKind | None, list[str]]] = [(None, [])]
-    for raw_line in INVISIBLE_CHARACTERS.sub("", text).splitlines():
+    is_page_header = False
+    for raw_line in INVISIBLE_CHARACTER.sub("", text).splitlines():
         line = raw_line.strip()
         folded_line = fold_width(line)
-        if heading := heading_pattern.match(folded_line):
+        # Page and margin numbers come with the page header, each on a line of its own.
+        is_page_header = len(line) <= MAX_PAGE_HEADER_LENGTH and bool(
+            page_header_pattern.fullmatch(folded_line) or (is_page_header and line.isdigit())
+        )
+        # A lowercase "field" or "claim" alone on a line is a wrapped sentence.
+        if not line[:1].islower() and (heading := heading_pattern.match(folded_line)):
             groups.append((PartKind(heading.lastgroup), [line[heading.end() :]]))
-        elif not page_header_pattern.fullmatch(folded_line):
+        elif not is_page_header:
             groups[-1][1].append(line)
     return [Part(kind, "\n".join(lines).strip()) for kind, lines in groups]

@@ -6,9 +6,8 @@ from decimal import Decimal
 from functools import lru_cache
 from typing import NamedTuple
 
-from wherein.patent.citations import FIGURE_KEYWORD
 from wherein.patent.findings import Span
-from wherein.patent.lexicons import LEXICONS
+from wherein.patent.lexicons import CONNECTOR_WORD, FIGURE_KEYWORD, LEXICONS
 from wherein.patent.patterns import fold_width
 from wherein.patent.units import UNIT, UNITS_BY_SPELLING
 
@@ -18,11 +17,9 @@ NUMBER_WORDS = {
 }
 GROUPED_DIGITS = r"[1-9]\d{0,2}(?:,\d{3}){1,4}(?!\d)"
 DIGITS = rf"(?<![\d.])(?:(?:{GROUPED_DIGITS}|\d{{1,15}}+)(?: ?\.\d{{1,15}}+)?|\.\d{{1,15}}+)"
-NUMBER = re.compile(rf"(?>{DIGITS}[{''.join(MULTIPLIERS)}]?(?<!千(?=[米克瓦帕]))|{DIGITS})")
-CONNECTOR_WORD = "|".join(
-    f"{words.range_connector}|{words.and_connector}|{words.or_connector}"
-    for words in (lexicon.references for lexicon in LEXICONS.values())
-)
+# In 千米 (kilometer) and 千克 (kilogram), 千 belongs to the unit.
+MULTIPLIER = rf"(?!千[米克瓦帕])[{''.join(MULTIPLIERS)}]"
+NUMBER = re.compile(rf"(?>{DIGITS}(?:{MULTIPLIER})?)")
 # Numbers that share one unit: "2 to 5 mm", "between 2 and 5 mm", "10 × 20 × 30 mm".
 NUMBERS = rf"{NUMBER.pattern}(?:\s?(?:[-~±×x]|{CONNECTOR_WORD})\s?{NUMBER.pattern}){{0,2}}+"
 MEASUREMENT = re.compile(rf"(?=[\d.])(?P<numbers>{NUMBERS})(?P<gap>[\s\[-]?)(?P<unit>{UNIT})")
@@ -31,16 +28,16 @@ LABEL_PREFIX = re.compile(rf"(?:(?:[第제]|(?i:claims?|{FIGURE_KEYWORD}))\s?|[A
 MAX_LABEL_PREFIX_LENGTH = 8
 # A reference numeral may end in one of these letters: "arm 12A", "wheel 20L", "hole 14h".
 NUMERAL_LETTERS = set("AJLhs")
-NUMERAL_IN_PARENTHESES = re.compile(r"\(\d+[A-Za-z]\)")
+# "(12g)", or the kind code of "CN 123456789 A".
+NUMERAL_OR_SERIAL_NUMBER = re.compile(r"(?<=\()\d+[A-Za-z]\)|[\d,-]{7,} A")
 UNIT_IN_PARENTHESES = re.compile(rf"[(\[] ?({UNIT}) ?[)\]]")
 NUMBER_WORD = "|".join(sorted(NUMBER_WORDS, key=len, reverse=True))
 SPELLED_NUMBER = re.compile(
     rf"(?<![a-z])({NUMBER_WORD})(?:(?<=ty)[ -]({NUMBER_WORD}))?(?![a-z])", re.IGNORECASE
 )
-# How users write measurements in notes: "2, 3 or 5 MM", "2,5 mm", "12v".
-INFORMAL_MEASUREMENT = re.compile(
-    rf"(?=[\d.])(?P<numbers>{NUMBERS}(?:[,、/] ?{NUMBERS}){{0,8}}+)[\s\[-]{{0,3}}(?P<unit>(?i:{UNIT}))"
-)
+# How users write measurements in notes: "2, 3 or 5 MM", "2,5 mm", "10 000 cycles", "12v".
+NUMBER_LIST = rf"{NUMBERS}(?:(?:[,、/] ?| (?=\d{{3}})){NUMBERS}){{0,8}}+"
+INFORMAL_MEASUREMENT = re.compile(rf"(?=[\d.])({NUMBER_LIST})[\s\[-]{{0,3}}((?i:{UNIT}))")
 DECIMAL_COMMA = re.compile(r"(?<=\d),(?=\d)")
 THOUSANDS_SPACE = re.compile(r"(?<=\d)\s(?=\d{3})")
 UNITS_BY_FOLDED_SPELLING = {
@@ -79,7 +76,7 @@ def is_label(match: re.Match[str]) -> bool:
     text, start = match.string, match.start()
     return bool(
         (match["unit"] in NUMERAL_LETTERS and not match["gap"] and "." not in match["numbers"])
-        or NUMERAL_IN_PARENTHESES.match(text, max(0, start - 1))
+        or NUMERAL_OR_SERIAL_NUMBER.match(text, start)
         or LABEL_PREFIX.search(text, max(0, start - MAX_LABEL_PREFIX_LENGTH), start)
     )
 

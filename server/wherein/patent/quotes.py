@@ -7,14 +7,14 @@ from functools import lru_cache
 from typing import NamedTuple
 
 from wherein.patent.findings import Span
-from wherein.patent.patterns import fold_width
+from wherein.patent.patterns import INVISIBLE_CHARACTERS, fold_width
 
 QUOTATION_MARKS = "\"'`‘’‚“”„«»‹›「」『』〝〞〟"
-INVISIBLE_CHARACTERS = "\u00ad\u200b\u2060\ufeff"
 # A hyphen after a letter may be a line wrap. One before a digit is a sign or a range.
 SIGNIFICANT_RUN = re.compile(
     rf"[^\s{QUOTATION_MARKS}{INVISIBLE_CHARACTERS}-]+|(?<![A-Za-z])-(?=\s?\d)"
 )
+INSIDE_NUMBER = re.compile(r"(?<=\d)\.?\d|(?<=\d\.)\d")
 
 
 class SearchText(NamedTuple):
@@ -46,10 +46,6 @@ def build_search_text(text: str) -> SearchText:
 build_cached_search_text = lru_cache(maxsize=4)(build_search_text)
 
 
-def splits_number(source: str, index: int) -> bool:
-    return 0 < index < len(source) and source[index - 1 : index + 1].isdigit()
-
-
 def find_quote(quote: str, source: str) -> Span | None:
     """Return the first span of `source` that equals `quote`, or None.
 
@@ -63,7 +59,7 @@ def find_quote(quote: str, source: str) -> Span | None:
     index = folded_source.find(folded_quote)
     while index >= 0:
         span = Span(source_indexes[index], source_indexes[index + len(folded_quote) - 1] + 1)
-        if not splits_number(source, span.start) and not splits_number(source, span.end):
+        if not any(INSIDE_NUMBER.match(source, boundary) for boundary in span):
             return span
         index = folded_source.find(folded_quote, index + len(folded_quote))
     return None

@@ -27,18 +27,19 @@ def list_plausible_languages(text: str) -> list[Language]:
     kana_count = len(extract_script(KANA, text))
     hangul_count = len(extract_script(HANGUL, text))
     cjk_count = len(han) + kana_count + hangul_count
+    if cjk_count == 0:
+        return [Language.EN] if ENGLISH_WORD.search(text) else list(Language)
     if len(ENGLISH_WORD.findall(text)) > cjk_count:
         return [Language.EN]
-    if cjk_count == 0:
-        return list(Language)
     if hangul_count >= len(han) + kana_count:
         return [Language.KO]
     if kana_count >= MIN_KANA_SHARE * cjk_count:
         return [Language.JA]
+    may_be_title = len(han) <= MAX_KANA_FREE_LENGTH and "。" not in text
     missing_counts = {
         language: han.encode(character_set, errors="replace").count(b"?")
         for language, character_set in CHARACTER_SETS.items()
-        if language is not Language.JA or len(han) <= MAX_KANA_FREE_LENGTH
+        if language is not Language.JA or may_be_title
     }
     fewest = min(missing_counts.values())
     return [language for language, count in missing_counts.items() if count == fewest]

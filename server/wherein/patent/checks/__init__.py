@@ -21,7 +21,7 @@ from wherein.patent.checks.skipping import list_skipped_checks, skip_all_checks
 from wherein.patent.checks.term_support import check_term_support
 from wherein.patent.checks.wording import check_indefinite_words, check_limiting_words
 from wherein.patent.claim_parser import parse_draft_claims
-from wherein.patent.draft import Draft
+from wherein.patent.draft import Draft, SectionKind
 from wherein.patent.findings import Finding
 from wherein.patent.languages import Language
 from wherein.patent.offices import OFFICE_BY_LANGUAGE, OFFICE_RULES, Office
@@ -63,6 +63,12 @@ def check_draft(draft: Draft, disclosure: str | None, office: Office | None = No
         abstract=draft.abstract if draft.abstract.text.strip() else None,
         claims=parse_draft_claims(draft.claims, draft.language),
         paragraphs=draft.paragraphs,
+        background_ids={
+            paragraph.id
+            for section in draft.sections
+            if section.kind is SectionKind.BACKGROUND
+            for paragraph in section.paragraphs
+        },
     )
     findings = check_application(application, draft.language, office) + check_figures(draft)
     missing_inputs = set()
@@ -100,7 +106,7 @@ def check_application(
         findings += check_numerals(application.paragraphs, language)
     if language is rules.filing_language:
         if rules.has_limiting_words:
-            findings += check_limiting_words(application.paragraphs)
+            findings += check_limiting_words(application.paragraphs, application.background_ids)
         if application.title:
             findings += check_title_length(application.title, office)
         if application.abstract:

@@ -2,7 +2,7 @@ import re
 
 from wherein.patent.findings import Span
 
-OPENING = re.compile(r"[^,:;.，：；、。\n]{0,80}")
+OPENING = re.compile(r"[^,:;.，：；、。\n]{0,80}(?!(?<=[A-Za-z])[A-Za-z])")
 
 
 def find_opening_span(text: str) -> Span:

@@ -11,13 +11,13 @@ from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
 from wherein.patent.lexicons.en import LIMITING_WORDS, NON_LIMITING_PHRASES
 from wherein.patent.parsed_claim import ParsedClaim
-from wherein.patent.patterns import fold_width
+from wherein.patent.patterns import WORD_START, fold_width
 
 
 @cache
 def compile_word_pattern(words: str, exempt_phrases: str) -> re.Pattern[str]:
     # An exempt phrase matches first, and so consumes the word that it contains.
-    return re.compile(f"{exempt_phrases}|(?P<word>{words})", re.IGNORECASE)
+    return re.compile(f"{WORD_START}(?:{exempt_phrases}|(?P<word>{words}))", re.IGNORECASE)
 
 
 def find_words(text: str, words: str, exempt_phrases: str) -> Iterator[tuple[Span, str]]:
@@ -44,10 +44,12 @@ def check_indefinite_words(claims: list[ParsedClaim], language: Language) -> lis
     return findings
 
 
-def check_limiting_words(paragraphs: list[Block]) -> list[Finding]:
-    """Report the first use of each word in an English description, with its count."""
+def check_limiting_words(paragraphs: list[Block], background_ids: set[str]) -> list[Finding]:
+    """Report the first use of each word outside the background, with its count."""
     uses_by_word: defaultdict[str, list[tuple[Block, Span]]] = defaultdict(list)
     for paragraph in paragraphs:
+        if paragraph.id in background_ids:
+            continue
         for span, word in find_words(paragraph.text, LIMITING_WORDS, NON_LIMITING_PHRASES):
             uses_by_word[word.lower()].append((paragraph, span))
     return [

@@ -8,3 +8,10 @@ LEXICONS = {
     Language.KO: ko.LEXICON,
     Language.JA: ja.LEXICON,
 }
+
+# Patterns for text whose language is unknown.
+FIGURE_KEYWORD = "|".join(lexicon.figure_keyword for lexicon in LEXICONS.values())
+CONNECTOR_WORD = "|".join(
+    f"{words.range_connector}|{words.and_connector}|{words.or_connector}"
+    for words in (lexicon.references for lexicon in LEXICONS.values())
+)

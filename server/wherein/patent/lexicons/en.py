@@ -9,7 +9,7 @@ from wherein.patent.patterns import SPACE, match_words
 # Their periods end no sentence. Text in the other languages uses them too.
 ABBREVIATIONS = """e.g, i.e, fig, figs, no, nos, approx, ca, cf, vs, wt, vol, mol, eq, seq, resp,
     u.s, pat, al, sp, spp, subsp, var, inc, corp, ltd"""
-PRECEDING = match_words("preceding, previous, foregoing, above, prior, aforementioned, earlier")
+PRECEDING = match_words("preceding, previous, foregoing, above, aforementioned")
 QUANTIFIER = match_words(
     "any, any one, anyone, either, either one, one, at least one, one or more, any one or more"
 )
@@ -27,21 +27,27 @@ NUMBER_WORDS = {
 # "About" before anything but a quantity means "around": "rotates about an axis".
 QUANTITY = rf"[-+±$.]?\d|(?:half|equal|the\s++same|{'|'.join(NUMBER_WORDS)})\b(?!\s++(?:of|ax|end))"
 SPATIAL_ABOUT = rf"\babout\b(?!{SPACE}(?:{QUANTITY}))"
-NEGATED_LIMIT = (
-    match_words("not, not be, no, nor, no longer, as, if, when, where, than, unless, without")
-    + SPACE
-    + match_words("always, only, every, required, necessary, essential, critical, important")
+
+# Only the US has a rule on limiting words. Most of them limit only as a predicate: "the spring is
+# required" does, and "the required force" does not.
+INDISPENSABLE = "(?:required|necessary|essential|critical|key|important)"
+LIMITING_WORDS = "|".join(
+    [
+        match_words("""the present invention, the invention, must, always, never, can only,
+            the only, every embodiment"""),
+        rf"\b(?:is|are)\s++{INDISPENSABLE}\b",
+        rf"\b{INDISPENSABLE}\s++(?:feature|aspect|element|component|step)s?\b",
+    ]
 )
-# Only US courts narrow claims by these words, so only English has a list.
-LIMITING_WORDS = match_words("""the present invention, the invention, must, always, never, only,
-    every, required, necessary, essential, critical, important, is key, are key, key feature,
-    key features, key aspect, key advantage, key element, key component, key step""")
-NON_LIMITING_PHRASES = (
-    NEGATED_LIMIT
-    + "|"
-    + match_words("""read-only, read only, example only, examples only, illustration only,
-        illustrative only, purposes only, only examples, only an example, essential oil,
-        essential oils, critical angle, critical temperature, critical point, critical path""")
+NON_LIMITING_PHRASES = "|".join(
+    [
+        r"\b(?:embodiment|aspect|example|scope|spirit|field|understanding|principle)s?\s++"
+        r"(?:of|according\s++to)\s++the\s++(?:present\s++)?invention",
+        r"\bthe\s++(?:present\s++)?invention\s++is\s++not\b",
+        r"\bis\s++important\s++to\s++(?:note|understand)",
+        r"\bnot\s++(?:always|only|the\s++only)",
+        r"\blimit(?:ing)?\s++the\s++(?:present\s++)?invention",
+    ]
 )
 
 LEXICON = Lexicon(
@@ -54,9 +60,10 @@ LEXICON = Lexicon(
         is_selector_first=True,
         all_preceding_claims=(
             rf"{QUANTIFIER}{SPACE}(?:of\s++)?(?:the\s++)?"
-            rf"(?:{PRECEDING}{SPACE}{CLAIM}|{CLAIM}{SPACE}above\b)|{PRECEDING}{SPACE}claims\b"
+            rf"(?:{PRECEDING}{SPACE}{CLAIM}|{CLAIM}{SPACE}above\b)"
+            rf"|the\s++{PRECEDING}{SPACE}claims\b"
         ),
-        previous_claim=rf"(?:\bthe\s++)?{PRECEDING}{SPACE}claim\b",
+        previous_claim=rf"the\s++{PRECEDING}{SPACE}claim\b",
     ),
     reference_wording=ReferenceWording(
         example="claim 1",
@@ -72,9 +79,12 @@ LEXICON = Lexicon(
             listing of the claims, amendments to the claims, I claim, we claim, I/we claim,
             what is claimed, what is claimed is, what I claim is, what we claim is, it is claimed,
             the invention claimed is, that which is claimed is"""),
-        description=match_words("""description, specification, field, technical field, background,
-            background art, related art, description of the related art, description of related art,
-            description of the prior art, summary, brief summary, technical problem,
+        background=match_words("""background, background art, prior art, related art,
+            description of the related art, description of related art,
+            description of the prior art, description of prior art""")
+        + SUBJECT,
+        description=match_words("""description, specification, field, technical field,
+            field of technology, summary, brief summary, disclosure, technical problem,
             solution to problem, detailed description, brief description of the drawings,
             brief description of drawings, brief description of the figures,
             brief description of the several views of the drawing, related applications,
@@ -82,7 +92,8 @@ LEXICON = Lexicon(
             cross reference to related applications""")
         + f"(?:{EMBODIMENTS}|{SUBJECT})",
         other=match_words("""drawings, sequence listing, reference signs list, references cited,
-            list of reference numerals, reference numerals, citation list"""),
+            list of reference numerals, reference numerals, citation list,
+            certificate of correction, United States Patent and Trademark Office"""),
     ),
     claim_opening=r"(?-i:[A-Z](?:[a-z]|\s))",
     transition=match_words("""comprising, comprises, consisting, wherein, characterized,
@@ -92,13 +103,15 @@ LEXICON = Lexicon(
         previously presented, withdrawn, not entered, withdrawn-currently amended,
         withdrawn - currently amended, withdrawn and currently amended"""),
     page_header=r"page \d+(?: of \d+)?",
-    figure_keyword=match_words("fig, figs, figure, figures") + r"\.?",
+    figure_keyword="|".join(
+        rf"{stem}(?<!\w{stem})(?i:ures?|s)?\.?" for stem in ("FIG", "Fig", "fig")
+    ),
     patent_keyword=match_words("patent, patents, pat, publication, pub, application, appl, ser")
     + r"\.?(?: (?:nos?\b\.?|numbers?))?",
     indefinite_words=match_words("""about, approximately, substantially, relatively, similar,
         suitable, large, such as, for example, e.g., preferably, or the like, and the like, etc"""),
     definite_phrases=SPATIAL_ABOUT
-    + "|"
+    + r"|\blarge-|"
     + match_words("""suitable for, suitable to, large language, large intestine, large enough,
         as large as, large cell, relatively movable, relatively rotatable, relatively slidable,
         relatively move, relatively moves, relatively moving, relatively rotate, relatively to,
@@ -149,6 +162,8 @@ LEXICON = Lexicon(
         "dB": "decibel",
         "cycles": "cycle, times",
     },
+    # In "the pin 24 second end", "second" is an ordinal.
+    unit_homographs=r"second(?<=\d\d second)(?= [a-z])",
     counters=match_words("parts, part by, wt, weight, mass, mol, mole, moles, vol, or more"),
     number_words=NUMBER_WORDS,
 )

@@ -37,18 +37,19 @@ LEXICON = Lexicon(
         title=match_cjk_words("発明の名称, 考案の名称"),
         abstract=match_cjk_words("要約書, 要約"),
         claims=match_cjk_words("特許請求の範囲, 請求の範囲, 実用新案登録請求の範囲"),
-        description=match_cjk_words("""明細書, 発明の詳細な説明, 技術分野, 背景技術, 先行技術文献,
-            発明の概要, 発明の開示, 発明が解決しようとする課題, 課題を解決するための手段, 発明の効果,
-            図面の簡単な説明, 発明を実施するための形態, 発明を実施するための最良の形態, 実施例,
-            産業上の利用可能性"""),
+        background=match_cjk_words("背景技術, 先行技術文献"),
+        description=match_cjk_words("""明細書, 発明の詳細な説明, 考案の詳細な説明, 技術分野,
+            発明の概要, 発明の開示, 発明が解決しようとする課題, 課題を解決するための手段,
+            発明の効果, 図面の簡単な説明, 発明を実施するための形態,
+            発明を実施するための最良の形態, 実施例, 産業上の利用可能性"""),
         other=match_cjk_words("符号の説明, 選択図, 図面, 配列表"),
     ),
     transition=match_cjk_words("備える, 備えた, 含む, 有する, からなる, 特徴とする"),
     deleted_status=match_cjk_words("削除"),
     amendment_status=match_cjk_words("補正後, 補正, 追加, 新規"),
-    page_header=r"\(\d+\) ?JP ?[\d-]+ ?[AB]\d? ?[\d.]+",
+    page_header=r"(?:\(\d+\) ?)?JP ?[\d-]++ ?[ABU]\d? [\d.]++",
     # The excluded characters form words such as 地図 (map), which take a numeral.
-    figure_keyword="(?<![地意合構])図",
+    figure_keyword="図(?<![地意合構]図)",
     patent_keyword=match_cjk_words("特許, 特開, 特表, 特願, 特公, 実開, 登録, 国際公開")
     + "[平昭第]?",
     indefinite_words=match_cjk_words("""約, およそ, 略, ほぼ, 実質的に, 所望により, 必要により,
@@ -82,8 +83,10 @@ LEXICON = Lexicon(
         "dB": "デシベル",
         "cycles": "回, サイクル",
     },
-    # Before most other Han characters, 分 and 回 start a word such as 分割 or 回路.
-    unit_homographs=r"[分回](?![間以未程後前毎経繰鐘钟貝贝])[一-鿿]|分の\d",
+    # Before most other Han characters, 分 and 回 start a word such as 分割 or 回路. 2次 is "secondary".
+    unit_homographs=(
+        r"[分回](?![間以未程後前毎経繰鐘钟貝贝])[一-鿿]|分の\d|次(?<=[123]次)(?<!\d\d次)"
+    ),
     counters=match_cjk_words("つ, 個, 本, 枚, 種, 質量部, 重量部"),
     number_words=HAN_NUMBERS,
 )

@@ -23,7 +23,7 @@ ANY = match_cjk_words("어느, 임의의, 선택된 어느, 선택되는 어느,
 ITEM = match_cjk_words("한 항, 한 청구항, 하나, 하나의 항, 하나의 청구항, 1항, 일 항, 항")
 SELECTOR = rf"{SPACE}(?:{AMONG}{SPACE})?(?:{ANY}{SPACE}{ITEM}|한{SPACE}항)"
 PRECEDING = match_cjk_words("전술한, 선행하는, 선행, 이전, 앞선, 상기")
-WORD_START = r"(?<![가-힣])"
+NOT_AFTER_HANGUL = r"(?<![가-힣])"
 
 LEXICON = Lexicon(
     references=ReferencePatterns(
@@ -34,7 +34,7 @@ LEXICON = Lexicon(
         and_connector=AND_CONNECTOR,
         selector=SELECTOR,
         all_preceding_claims=rf"{PRECEDING}{SPACE}(?:{CLAIM}|항)들?{SELECTOR}",
-        previous_claim=rf"{WORD_START}전{SPACE}항(?=에{SPACE}있)",
+        previous_claim=rf"{NOT_AFTER_HANGUL}전{SPACE}항(?=에{SPACE}있)",
     ),
     reference_wording=ReferenceWording(
         example="제1항",
@@ -47,8 +47,9 @@ LEXICON = Lexicon(
         title=match_cjk_words("발명의 명칭, 고안의 명칭"),
         abstract=match_cjk_words("요약서, 요약"),
         claims=match_cjk_words("청구범위, 특허청구범위, 특허청구의 범위, 청구의 범위"),
-        description=match_cjk_words("""명세서, 발명의 설명, 발명의 상세한 설명, 기술분야, 배경기술,
-            발명의 배경이 되는 기술, 발명의 내용, 해결하려는 과제, 해결하고자 하는 과제,
+        background=match_cjk_words("배경기술, 발명의 배경이 되는 기술"),
+        description=match_cjk_words("""명세서, 발명의 설명, 발명의 상세한 설명, 기술분야,
+            발명의 내용, 해결하려는 과제, 해결하고자 하는 과제,
             과제의 해결 수단, 과제 해결 수단, 발명의 효과, 도면의 간단한 설명,
             발명을 실시하기 위한 구체적인 내용, 발명의 실시를 위한 구체적인 내용"""),
         other=match_cjk_words("부호의 설명, 대표도, 도면, 서열목록"),
@@ -58,9 +59,9 @@ LEXICON = Lexicon(
     amendment_status=match_cjk_words("정정, 보정, 신설, 추가"),
     page_header=r"(?:등록특허|공개특허|등록실용신안|공개실용신안) ?[\d-]+",
     # After a noun or a numeral in parentheses, 도 is the particle "also".
-    figure_keyword=r"(?<![\w)])(?<!\d )도면?",
+    figure_keyword=r"도(?<![\w)]도)(?<!\d 도)면?",
     patent_keyword=match_cjk_words("특허, 공보, 실용신안, 출원번호, 등록번호") + "(?: ?제)?",
-    indefinite_words=WORD_START
+    indefinite_words=NOT_AFTER_HANGUL
     + rf"(?:약(?={SPACE}\d)|"
     + match_cjk_words(
         "대략, 주로, 적합한, 많은, 필요에 따라, 특히, 예를 들어, 예컨대, 바람직하게는"
@@ -96,7 +97,7 @@ LEXICON = Lexicon(
         "cycles": "회, 배, 사이클",
     },
     unit_homographs=match_cjk_words("""도면, 도시, 도입, 도전, 초과, 초기, 초음파, 분리, 분할, 분석,
-        분기, 분사, 회전, 회로, 회동, 배치, 배터리, 배선, 배출, 배관, 배열"""),
+        분기, 분의, 분사, 회전, 회로, 회동, 배치, 배터리, 배선, 배출, 배관, 배열"""),
     counters=match_cjk_words("개, 종, 중량부"),
     number_words={},
 )

@@ -41,6 +41,8 @@ class HeadingPatterns:
     title: str
     abstract: str
     claims: str
+    background: str
+    # The other sections of the description.
     description: str
     # Headings of parts that no check reads, such as the list of reference numerals.
     other: str
@@ -61,7 +63,7 @@ class Lexicon:
     amendment_status: str
     # A whole line that a publication repeats on each page.
     page_header: str
-    # Precedes a figure number.
+    # Precedes a figure number. Each alternative starts with a literal, which `re` finds fastest.
     figure_keyword: str
     # Precedes the number of a patent document; several may occur in a row.
     patent_keyword: str

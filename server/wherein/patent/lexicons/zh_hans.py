@@ -13,6 +13,7 @@ ANY = match_cjk_words("任一, 任意一, 任何一, 任意, 任1, 之一, 一�
 ITEM = match_cjk_words("项, 个, 条")
 SELECTOR = rf"(?:{AMONG}{SPACE})?{ANY}(?:{SPACE}{ITEM})?"
 PRECEDING = match_cjk_words("前述, 上述, 以上, 前面, 在前, 先前")
+DOCUMENT_NAME = match_cjk_words("权利要求书, 说明书, 说明书附图, 附图")
 
 LEXICON = Lexicon(
     references=ReferencePatterns(
@@ -40,8 +41,9 @@ LEXICON = Lexicon(
         title=match_cjk_words("发明名称, 实用新型名称"),
         abstract=match_cjk_words("摘要, 说明书摘要"),
         claims=match_cjk_words("权利要求书, 权利要求"),
+        background=match_cjk_words("背景技术"),
         description=match_cjk_words(
-            "说明书, 技术领域, 背景技术, 发明内容, 实用新型内容, 附图说明, 具体实施方式"
+            "说明书, 技术领域, 发明内容, 实用新型内容, 附图说明, 具体实施方式"
         ),
         other=match_cjk_words("说明书附图, 摘要附图, 序列表"),
     ),
@@ -50,15 +52,17 @@ LEXICON = Lexicon(
     transition=match_cjk_words("其特征在于, 其特征是, 包括, 包含"),
     deleted_status=match_cjk_words("删除, 已删除, 取消"),
     amendment_status=match_cjk_words("修改, 已修改, 修改后, 新增, 原始, 未修改"),
-    page_header=rf"(?:{match_cjk_words('权利要求书, 说明书')}{SPACE})?\d+ ?/ ?\d+ ?页",
+    page_header=rf"(?:{DOCUMENT_NAME}{SPACE})?\d+ ?(?:/ ?\d+ ?)?页",
     # The excluded characters form words such as 视图 (view) and 地图 (map), which take a numeral.
-    figure_keyword="(?<![视地意试绘位])图",
+    figure_keyword="图(?<![视地意试绘位]图)",
     patent_keyword=match_cjk_words("专利, 专利第, 专利号, 申请号, 公开号, 公告号") + "为?",
     indefinite_words=match_cjk_words("""较厚, 较薄, 较强, 较弱, 很厚, 很薄, 很强, 很弱, 高温, 高压,
         例如, 比如, 最好是, 优选, 尤其是, 必要时, 大约, 约, 大致, 接近, 等, 或类似物"""),
     definite_phrases=match_cjk_words("""约束, 约定, 节约, 预约, 合约, 契约, 制约, 签约, 简约, 规约,
         相等, 均等, 不等, 同等, 对等, 平等, 中等, 该等, 接近开关, 接近传感器, 接近或远离, 接近所述,
-        最接近, 更接近, 高压侧, 高压端, 高压电""")
+        最接近, 更接近""")
+    # 高压 (high pressure) is indefinite as a condition, not in the name of a part.
+    + r"|高[温压](?![下的时,;。]|条件|环境|状态|处理|高[温压])"
     # 等 means "and so on" only at the end of a phrase; elsewhere it starts a word such as 等于.
     + rf"|等(?!{SPACE}(?:[等,;。.)]|$))",
     unit_names={

@@ -38,8 +38,9 @@ LEXICON = Lexicon(
         title=match_cjk_words("發明名稱, 中文發明名稱, 新型名稱, 中文新型名稱"),
         abstract=match_cjk_words("摘要, 發明摘要, 中文發明摘要, 新型摘要, 中文"),
         claims=match_cjk_words("申請專利範圍, 發明申請專利範圍, 新型申請專利範圍, 權利要求書"),
+        background=match_cjk_words("先前技術"),
         description=match_cjk_words("""說明書, 發明說明書, 發明專利說明書, 發明說明, 技術領域,
-            發明所屬之技術領域, 先前技術, 發明內容, 新型內容, 圖式簡單說明, 實施方式"""),
+            發明所屬之技術領域, 發明內容, 新型內容, 圖式簡單說明, 實施方式"""),
         other=match_cjk_words("""符號說明, 主要元件符號說明, 圖式, 發明圖式, 代表圖, 指定代表圖,
             英文, 英文發明名稱, 英文發明摘要, 序列表"""),
     ),
@@ -50,7 +51,7 @@ LEXICON = Lexicon(
     amendment_status=match_cjk_words("修正, 已修正, 修正後, 新增, 原始, 未修正"),
     page_header=r"第 ?\d+ ?頁(?:, ?共 ?\d+ ?頁)?(?: ?\(.{1,12}\))?",
     # The excluded characters form words such as 視圖 (view) and 地圖 (map), which take a numeral.
-    figure_keyword=r"(?<![視地意試繪])圖|第(?=\s?\d{1,3}[A-Z]?\s?圖(?![案像形層框]))",
+    figure_keyword=r"圖(?<![視地意試繪]圖)|第(?=\s?\d{1,3}[A-Z]?\s?圖(?![案像形層框]))",
     patent_keyword=match_cjk_words("專利, 專利第, 專利號, 申請號, 公開號, 公告號, 公開第") + "為?",
     indefinite_words=match_cjk_words("例如, 諸如, 較佳, 大約, 大致, 接近, 最好是, 必要時, 或類似"),
     definite_phrases=match_cjk_words(

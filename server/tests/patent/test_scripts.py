@@ -1,0 +1,38 @@
+import pytest
+
+from wherein.patent.languages import Language
+from wherein.patent.length import count_words
+from wherein.patent.scripts import detect_language, is_written_in
+
+SENTENCES = {
+    Language.EN: "The lamp (灯) has a heavy base.",
+    Language.ZH_HANS: "这种LED灯具有较重的底座。",
+    Language.ZH_HANT: "這種LED燈具有較重的底座。",
+    Language.KO: "이 LED 조명은 Bluetooth 모듈을 가진다.",
+    Language.JA: "このLED照明は重い台座を備える。",
+}
+
+
+@pytest.mark.parametrize("language", Language)
+def test_detects_language(language):
+    assert detect_language(SENTENCES[language]) is language
+
+
+@pytest.mark.parametrize("language", Language)
+def test_sentence_is_written_in_one_language(language):
+    assert [other for other in Language if is_written_in(SENTENCES[language], other)] == [language]
+
+
+@pytest.mark.parametrize(
+    ("title", "language"), [("照明装置", "ja"), ("照明工具", "zh-Hans"), ("照明工具", "zh-Hant")]
+)
+def test_title_in_shared_characters_is_accepted(title, language):
+    assert is_written_in(title, Language(language))
+
+
+@pytest.mark.parametrize(
+    ("text", "language", "expected"),
+    [("A heavy\nbase.", "en", 3), ("무거운 받침대", "ko", 2), ("重い 台座。", "ja", 5)],
+)
+def test_counts_words_or_characters(text, language, expected):
+    assert count_words(text, Language(language)) == expected
