@@ -7,19 +7,17 @@ from wherein.patent.checks.additions import find_feature_name
 from wherein.patent.claim_references import find_claim_references
 from wherein.patent.draft import Claim, Feature
 from wherein.patent.languages import Language
-from wherein.patent.quotes import find_quote
 from wherein.tools.drafting.normalization import normalize_phrase
 from wherein.tools.drafting.replies import ClaimReply, FeatureReply
+from wherein.tools.quote_lookup import look_up_quote
 
-# Models close a quote with punctuation that its source does not have at that index.
-QUOTE_DELIMITERS = " .,;…。，；、"
 CLAUSE_DELIMITER = re.compile(r"[\n，；：。、]|[,;:.](?!\d)")
 
 
 def verify_feature(reply: FeatureReply, number: int, disclosure: str) -> Feature:
     """Keep the quote, as `disclosure` spells it, only if it occurs there."""
-    span = find_quote((reply.quote or "").strip(QUOTE_DELIMITERS), disclosure)
-    quote = disclosure[span.start : span.end] if span else None
+    match = look_up_quote(reply.quote or "", [disclosure])
+    quote = match.wording if match else None
     return Feature(id=f"f{number}", name=normalize_phrase(reply.name), quote=quote)
 
 

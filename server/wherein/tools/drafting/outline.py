@@ -22,6 +22,7 @@ from wherein.tools.drafting.normalization import normalize_phrase
 from wherein.tools.drafting.replies import OUTLINE_PROMPT, OutlineReply, TermReply, TopicReply
 from wherein.tools.drafting.schemas import DraftingInput
 from wherein.tools.generation import generate_reply
+from wherein.tools.source_material import list_drawings
 
 MIN_CLAIM_COUNT_FOR_TWO_SUBJECTS = 6
 
@@ -103,8 +104,7 @@ def build_topics(replies: Sequence[TopicReply], disclosure: str) -> list[Topic]:
 
 async def write_outline(tool_input: DraftingInput, context: ToolContext) -> Outline:
     disclosure = build_disclosure(tool_input, context.sources)
-    drawings = [source.drawing for source in context.sources.attachments if source.drawing]
-    images = drawings if context.model.accepts_images else []
+    images = list_drawings(context)
     subject_limit = 2 if tool_input.claim_count >= MIN_CLAIM_COUNT_FOR_TWO_SUBJECTS else 1
     reply = await generate_reply(
         context,

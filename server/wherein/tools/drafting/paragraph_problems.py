@@ -1,5 +1,7 @@
 """Checks the paragraphs of one reply and words each problem for the retry."""
 
+from collections.abc import Sequence
+
 from wherein.patent.checks.limits import check_abstract_length
 from wherein.patent.checks.term_support import check_term_support
 from wherein.patent.citations import find_missing_figures, find_unsupplied_patent_numbers
@@ -11,14 +13,12 @@ from wherein.patent.scripts import is_written_in
 from wherein.tools.drafting.outline import Outline
 
 
-def find_language_problems(paragraphs: list[str], language: Language) -> list[str]:
-    if is_written_in("\n".join(paragraphs), language):
-        return []
-    return [f"The text is not in {LANGUAGE_NAMES[language]}."]
-
-
 def find_fatal_problems(paragraphs: list[str], language: Language) -> list[str]:
-    return find_language_problems(paragraphs, language) if paragraphs else ["The text is empty."]
+    if not paragraphs:
+        return ["The text is empty."]
+    if not is_written_in("\n".join(paragraphs), language):
+        return [f"The text is not in {LANGUAGE_NAMES[language]}."]
+    return []
 
 
 def find_citation_problems(paragraphs: list[str], outline: Outline) -> list[str]:
@@ -32,12 +32,19 @@ def find_citation_problems(paragraphs: list[str], outline: Outline) -> list[str]
 
 
 def find_support_problems(
-    paragraphs: list[str], claims: list[ParsedClaim], language: Language
+    paragraphs: list[str],
+    claims: list[ParsedClaim],
+    claim_numbers: Sequence[int],
+    language: Language,
 ) -> list[str]:
+    """Report the terms that the claims in `claim_numbers` introduce and `paragraphs` lacks."""
+    if not claim_numbers:
+        return []
     blocks = [Block(id=str(index), text=text) for index, text in enumerate(paragraphs)]
     return [
         f'Claim {finding.claim_number} recites "{finding.excerpt}". Describe it in those words.'
         for finding in check_term_support(claims, blocks, language)
+        if finding.claim_number in claim_numbers
     ]
 
 

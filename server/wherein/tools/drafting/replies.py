@@ -3,8 +3,8 @@
 from pydantic import Field
 
 from wherein.core.schema import InputSchema
-from wherein.tools.fields import NonEmptyText
 from wherein.tools.generation import Prompt
+from wherein.tools.reply_fields import Prose, ProseList
 
 
 class TermReply(InputSchema):
@@ -23,10 +23,10 @@ class TopicReply(InputSchema):
 
 
 class OutlineReply(InputSchema):
-    problem: NonEmptyText
-    inventive_concept: NonEmptyText
-    subjects: list[NonEmptyText] = Field(min_length=1)
-    title: NonEmptyText
+    problem: Prose
+    inventive_concept: Prose
+    subjects: list[Prose] = Field(min_length=1)
+    title: Prose
     terms: list[TermReply]
     topics: list[TopicReply] = Field(min_length=1)
     figures: list[str]
@@ -48,7 +48,7 @@ class ParagraphsReply(InputSchema):
 
 
 class QuestionsReply(InputSchema):
-    questions: list[str]
+    questions: ProseList
 
 
 OUTLINE_PROMPT = Prompt("drafting", "outline", OutlineReply)

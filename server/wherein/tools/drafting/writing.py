@@ -17,7 +17,6 @@ from wherein.tools.drafting.paragraph_problems import (
     find_abstract_problems,
     find_citation_problems,
     find_fatal_problems,
-    find_language_problems,
     find_support_problems,
 )
 from wherein.tools.drafting.parts import Part, PartRole
@@ -30,6 +29,7 @@ from wherein.tools.drafting.replies import (
 )
 from wherein.tools.failures import ToolError
 from wherein.tools.generation import Prompt, generate_reply
+from wherein.tools.verification import find_wrong_language
 
 MAX_QUESTION_COUNT = 5
 # A Japanese abstract has one line for the problem and one for the solution.
@@ -63,7 +63,6 @@ class DraftWriter:
             "claimsToSupport": part.claim_numbers,
             "length": format_length(part.word_count, self.language),
         }
-        claims = [self.claims[number - 1] for number in part.claim_numbers]
         needs_images = part.role is PartRole.OVERVIEW or part.section is SectionKind.DRAWINGS
         return await self.generate_paragraphs(
             DESCRIPTION_PROMPT if part.role else SECTION_PROMPT,
@@ -71,7 +70,10 @@ class DraftWriter:
             variables={"part": data["part"], "figure_count": len(self.outline.images)},
             images=self.outline.images if needs_images else (),
             find_minor_problems=partial(
-                find_support_problems, claims=claims, language=self.language
+                find_support_problems,
+                claims=self.claims,
+                claim_numbers=part.claim_numbers,
+                language=self.language,
             ),
         )
 
@@ -90,9 +92,9 @@ class DraftWriter:
             QUESTIONS_PROMPT,
             self.build_prompt_data(self.features),
             variables={"question_limit": MAX_QUESTION_COUNT},
-            find_problems=lambda reply: find_language_problems(reply.questions, self.language),
+            find_problems=partial(find_wrong_language, language=self.language),
         )
-        return normalize_paragraphs(reply.questions, self.language)[:MAX_QUESTION_COUNT]
+        return reply.questions[:MAX_QUESTION_COUNT]
 
     async def generate_paragraphs(
         self,
