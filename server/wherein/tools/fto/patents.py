@@ -1,0 +1,78 @@
+"""The patents that the user supplied, and the quotes from them."""
+
+import re
+from dataclasses import dataclass
+
+from wherein.patent.citations import find_patent_numbers
+from wherein.patent.claim_parser import parse_claims
+from wherein.patent.languages import Language
+from wherein.patent.length import count_words
+from wherein.patent.parsed_claim import ParsedClaim
+from wherein.patent.scripts import detect_language
+from wherein.patent.sentences import find_sentence_break
+from wherein.tools.context import Sources
+from wherein.tools.fto.schemas import FtoInput, PatentQuote
+from wherein.tools.quote_lookup import look_up_quote, unwrap_lines
+
+LETTER_RUN = re.compile(r"[^\W\d_]+")
+# Fewer words, besides patent numbers, are a label or the lettering of a drawing.
+MIN_WORD_COUNT = 6
+
+
+@dataclass(frozen=True)
+class SuppliedPatent:
+    """One attachment, or the pasted text (`filename` is None), which may hold several patents."""
+
+    filename: str | None
+    text: str
+    language: Language
+    claims: list[ParsedClaim]
+    has_text: bool
+
+
+def remove_patent_numbers(text: str) -> str:
+    spans = find_patent_numbers(text)
+    starts = [0, *(span.end for span in spans)]
+    ends = [*(span.start for span in spans), len(text)]
+    return " ".join(text[start:end] for start, end in zip(starts, ends, strict=True))
+
+
+def trim_claim(claim: ParsedClaim) -> ParsedClaim:
+    """Keep one sentence, since a last claim runs on into the next patent of a pasted list."""
+    return claim.model_copy(update={"text": claim.text[: find_sentence_break(claim.text)]})
+
+
+def read_patent(filename: str | None, text: str) -> SuppliedPatent:
+    language = detect_language(text)
+    words = " ".join(LETTER_RUN.findall(remove_patent_numbers(text)))
+    return SuppliedPatent(
+        filename=filename,
+        text=text,
+        language=language,
+        claims=[trim_claim(item) for item in parse_claims(text, language) if not item.is_deleted],
+        has_text=count_words(words, language) >= MIN_WORD_COUNT,
+    )
+
+
+def read_patents(tool_input: FtoInput, sources: Sources) -> list[SuppliedPatent]:
+    patents = [read_patent(item.filename, item.text) for item in sources.attachments]
+    pasted_text = (tool_input.known_patents or "").strip()
+    return [read_patent(None, pasted_text), *patents] if pasted_text else patents
+
+
+def verify_quote(quote: str, patents: list[SuppliedPatent]) -> PatentQuote | None:
+    """Search the claims first, since an abstract or a summary repeats their wording."""
+    locations: list[tuple[SuppliedPatent, ParsedClaim | None]] = [
+        *((patent, claim) for patent in patents for claim in patent.claims),
+        *((patent, None) for patent in patents),
+    ]
+    match = look_up_quote(quote, [(claim or patent).text for patent, claim in locations])
+    if match is None:
+        return None
+    patent, claim = locations[match.text_index]
+    return PatentQuote(
+        text=unwrap_lines(match.wording, patent.language),
+        language=patent.language,
+        filename=patent.filename,
+        claim_number=claim.number if claim else None,
+    )
