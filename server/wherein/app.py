@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager, suppress
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 
-from wherein import client_config, health
+from wherein import client_config, health, triz_parameters
 from wherein.accounts.router import router as accounts_router
 from wherein.attachments.router import router as attachments_router
 from wherein.context import AppContext, Services
@@ -36,6 +36,7 @@ ROUTERS = (
     credits_router,
     subscriptions_router,
     client_config.router,
+    triz_parameters.router,
     health.router,
 )
 

@@ -1,6 +1,6 @@
 """Checks that apply to a whole model reply. Each returns problems for `generate_reply`."""
 
-from collections.abc import Collection
+from collections.abc import Callable, Collection
 
 from pydantic import BaseModel
 
@@ -43,3 +43,13 @@ def find_wrong_language(
     if is_written_in("\n".join(collect_texts(reply, excluded_fields)), language):
         return []
     return [f"The reply must be written in {LANGUAGE_NAMES[language]}."]
+
+
+def create_reply_check(
+    source: str, language: Language, excluded_fields: Collection[str] = ()
+) -> Callable[[BaseModel], list[str]]:
+    """Combine both checks into a `find_problems` function."""
+    return lambda reply: [
+        *find_invented_patent_numbers(reply, source),
+        *find_wrong_language(reply, language, excluded_fields),
+    ]
