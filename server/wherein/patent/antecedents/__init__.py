@@ -8,10 +8,11 @@ from wherein.patent.parsed_claim import ParsedClaim
 
 
 def check_antecedents(claims: list[ParsedClaim], language: Language) -> list[Finding]:
+    texts = tuple(claim.text for claim in claims)
     if language is Language.EN:
-        mentions = [english.find_mentions(claim.text) for claim in claims]
+        mentions = english.find_mentions(texts)
     else:
-        mentions = cjk.find_mentions([claim.text for claim in claims], language)
+        mentions = cjk.find_mentions(texts, language)
     return [
         create_finding(
             FindingCode.MISSING_ANTECEDENT,

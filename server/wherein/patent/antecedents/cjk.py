@@ -1,32 +1,47 @@
 """Chinese, Japanese and Korean back-references.
 
-These languages have no indefinite article, so any earlier mention introduces a term.
+These languages need no indefinite article, so any earlier mention introduces a term.
 """
 
 import re
 from collections.abc import Iterator
 
 from wherein.patent.antecedents.mentions import BackReference, ClaimMentions
+from wherein.patent.findings import Span
 from wherein.patent.languages import Language
-from wherein.patent.terms.cjk import IGNORED_IN_KEY, find_phrases, get_term_text
+from wherein.patent.terms.cjk import (
+    IGNORED_IN_KEY,
+    NOUN_SUFFIXES,
+    Phrase,
+    find_claim_phrases,
+    get_key,
+    get_term_text,
+)
 from wherein.patent.terms.cjk_patterns import MAX_TERM_LENGTH, ORDINAL
-from wherein.patent.terms.folded_text import FoldedText
+from wherein.patent.terms.folded_text import FoldedText, fold_characters
 from wherein.patent.terms.key_index import KeyIndex, Units
 from wherein.patent.terms.word_lists import WORD_LISTS, WORD_PATTERNS
 
 # Stands for every ordinal of a range such as 第1~第4.
 ANY_ORDINAL = "#"
-LATIN_WORD = re.compile("([a-z]{2,}[a-z0-9]*)")
+LEADING_ORDINAL = re.compile(f"^{ORDINAL}")
+LATIN_WORD = re.compile("([a-z]{2}[a-z0-9]*)")
+SUBJECT_LAST_LANGUAGES = (Language.JA, Language.KO)
+AMBIGUOUS_PARTICLES = tuple(WORD_LISTS[Language.KO]["ambiguous_particles"])
+# A Chinese verb and its object: 推压套筒.
+MIN_PREDICATE_LENGTH = 4
 
 
-def find_mentions(texts: list[str], language: Language) -> list[ClaimMentions]:
-    references = [list(find_references(text, language)) for text in texts]
+def find_mentions(texts: tuple[str, ...], language: Language) -> list[ClaimMentions]:
+    references = [
+        list(find_references(text, phrases, language))
+        for text, phrases in zip(texts, find_claim_phrases(texts, language), strict=True)
+    ]
     index = KeyIndex(
         key
         for claim_references in references
         for reference in claim_references
-        for keys in reference.alternatives
-        for key in keys
+        for key in reference.keys
     )
     return [
         ClaimMentions(claim_references, find_first_indexes(text, index, language))
@@ -34,46 +49,46 @@ def find_mentions(texts: list[str], language: Language) -> list[ClaimMentions]:
     ]
 
 
-def find_references(text: str, language: Language) -> Iterator[BackReference]:
+def find_references(
+    text: str, phrases: list[Phrase], language: Language
+) -> Iterator[BackReference]:
     idiom = re.compile(f"{WORD_PATTERNS[language]['idioms']}[0-9a-z]*|{ORDINAL}|[0-9]+")
-    for phrase in find_phrases(text, language):
+    for phrase in phrases:
         if phrase.is_reference and not idiom.fullmatch(phrase.key):
             term = get_term_text(text, phrase)
-            suggestion = f"一{term}" if language is Language.ZH_HANT else term
-            alternatives = [
-                keys
-                for key in get_possible_keys(phrase.key, language)
-                for keys in get_alternatives(key)
-            ]
-            yield BackReference(phrase.span, term, suggestion, alternatives)
+            yield BackReference(
+                span=Span(phrase.start, phrase.term_span.end),
+                term=term,
+                suggestion=f"一{term}" if language is Language.ZH_HANT else term,
+                alternatives=list(get_alternatives(term, phrase.key, language)),
+            )
 
 
-def get_possible_keys(key: str, language: Language) -> Iterator[str]:
-    """Yield `key` and each of its prefixes that may be the whole term."""
-    yield key
-    words = WORD_LISTS[language]
-    noun_suffixes = tuple(words.get("noun_suffixes", ()))
-    ordinal = re.match(ORDINAL, key)
-    start = ordinal.end() if ordinal else 0
-    for end in range(start + 1, len(key)):
-        prefix, remainder = key[:end], key[end:]
-        if remainder in words["qualifiers"]:
-            yield prefix
-        # Chinese has no particle after a noun, so an unlisted verb runs on: 弹簧推压套筒.
-        elif noun_suffixes and (end - start > 1 or prefix.endswith(noun_suffixes)):
-            if not key.endswith(noun_suffixes) or (
-                prefix.endswith(noun_suffixes) and len(remainder) > 3
-            ):
-                yield prefix
-
-
-def get_alternatives(key: str) -> Iterator[list[str]]:
-    yield [key]
-    if ordinal := re.match(ORDINAL, key):
-        yield [ANY_ORDINAL + key[ordinal.end() :]]
+def get_alternatives(term: str, key: str, language: Language) -> Iterator[list[str]]:
+    for end in range(len(key), 0, -1):
+        if can_end_term(key[:end], key[end:], language):
+            yield [key[:end]]
+            if LEADING_ORDINAL.match(key):
+                yield [LEADING_ORDINAL.sub(ANY_ORDINAL, key[:end])]
     # An abbreviation is introduced apart from its noun: 發光裝置(LED)的晶粒.
-    if LATIN_WORD.search(key):
-        yield [part for part in LATIN_WORD.split(key) if part]
+    if len(parts := LATIN_WORD.split(fold_characters(term))) > 1:
+        yield [part for part in map(get_key, parts) if part]
+
+
+def can_end_term(prefix: str, remainder: str, language: Language) -> bool:
+    """Return whether a phrase may be the term `prefix` followed by the words of `remainder`."""
+    if not remainder:
+        return True
+    if not (noun := LEADING_ORDINAL.sub("", prefix)):
+        return False
+    if remainder in WORD_LISTS[language]["qualifiers"] or remainder.startswith(AMBIGUOUS_PARTICLES):
+        return True
+    if language not in NOUN_SUFFIXES:
+        return False
+    is_complete_noun = noun.endswith(NOUN_SUFFIXES[language])
+    if (noun + remainder).endswith(NOUN_SUFFIXES[language]):
+        return is_complete_noun and len(remainder) >= MIN_PREDICATE_LENGTH
+    return is_complete_noun or len(noun) > 1
 
 
 def find_first_indexes(text: str, index: KeyIndex, language: Language) -> dict[Units, int]:
@@ -84,8 +99,8 @@ def find_first_indexes(text: str, index: KeyIndex, language: Language) -> dict[U
     subject_end = len(folded.text.rstrip("。."))
     first_indexes: dict[Units, int] = {}
     for key, start in sorted(occurrences, key=lambda occurrence: occurrence[1]):
-        # A Japanese or Korean claim names its subject last.
-        if start + len(key) == subject_end and language in (Language.JA, Language.KO):
+        if language in SUBJECT_LAST_LANGUAGES and start + len(key) == subject_end:
+            # The claim's subject is available to the whole claim.
             first_indexes[key] = -1
         elif key not in first_indexes:
             first_indexes[key] = folded.get_source_index(start)
@@ -98,5 +113,5 @@ def expand_ordinal_lists(text: str, language: Language) -> Iterator[tuple[str, i
     separator = f"(?:{words['conjunctions']}{{1,2}}|(?P<range>{words['range_words']}))"
     for match in re.finditer(f"{ORDINAL}(?:{separator}{ORDINAL})+", text):
         noun = text[match.end() : match.end() + MAX_TERM_LENGTH]
-        for ordinal in [ANY_ORDINAL] if match["range"] else re.findall(ORDINAL, match[0]):
+        for ordinal in [ANY_ORDINAL] if match["range"] else set(re.findall(ORDINAL, match[0])):
             yield ordinal + noun, match.start()

@@ -17,11 +17,7 @@ def find_unresolved_references(
     a set for each of thousands of chained claims is too slow.
     """
     required_keys = {
-        key
-        for references, _ in mentions
-        for reference in references
-        for keys in reference.alternatives
-        for key in keys
+        key for references, _ in mentions for reference in references for key in reference.keys
     }
     bit_indexes = {key: index for index, key in enumerate(required_keys)}
     masks_by_number: dict[int, int] = {}

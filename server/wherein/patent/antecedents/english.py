@@ -9,28 +9,31 @@ import snowballstemmer
 
 from wherein.patent.antecedents.mentions import BackReference, ClaimMentions
 from wherein.patent.findings import Span
-from wherein.patent.terms.english import MODIFIER_CLASSES, Phrase, find_phrases, get_span
+from wherein.patent.terms.english import MODIFIER_CLASSES, Phrase, find_claim_phrases, get_span
 from wherein.patent.terms.english_words import WORD_CACHE_SIZE, WORDS, Token, WordClass
 from wherein.patent.terms.key_index import Units
 
-NUMERAL = r"\s?\(\w+\)"
 CONNECTOR = r",?\s+(?:(?:and/or|and|or|through)\s+)?"
-CONJUNCTION = re.compile(rf"(?:{NUMERAL})?{CONNECTOR}(?P<article>(?:the|said|an?)\s+)?")
+CONJUNCTION = re.compile(rf"{CONNECTOR}(?P<article>(?:the|said|an?)\s+)?")
 MAX_CONJUNCT_COUNT = 6
 # "the length and width of the arm"
 OWNER = re.compile(r"(?:(?:,|,?\s(?:and|or))\s(?:the\s)?\w+){0,2}\s(?:of|thereof|between)\b")
 # "the route of administration" is a new term, unlike "the lid of the box" or "the lid of claim 1".
 DEFINING_COMPLEMENT = re.compile(r"\sof\s(?!(?:the|said|an?|each|any|one|either|claims?)\b)[a-z]")
-ACTION_NOUN = re.compile(r"(?:ing|ion|ment|ance|ence|ity|ness|al|ison|ysis)$")
-ABSTRACT_NOUN = re.compile(r"(?:ing|(?<!por)(?<!ec)tion|ity|ness)$")
+ACTION_SUFFIX = re.compile(r"(?:ing|ion|ment|ance|ence|ity|ness|al|ison|ysis)$")
+ABSTRACT_SUFFIX = re.compile(r"(?:ing|(?<!por)(?<!ec)tion|lusion|ity|ness)$")
+CONCRETE_NOUNS = WORDS["gerund_nouns"] | WORDS["nouns"]
 INHERENT_MODIFIERS = WORDS["inherent_modifiers"] | WORDS["inherent_nouns"]
 # Snowball alone keeps "transmit" and "transmission" apart.
 STEM_LENGTH = 6
 VOWEL_SOUND = re.compile(r"(?i:(?!uni|us[ea]|ut|eu|one)[aeiou]|hour)|[FHLMNRSX][A-Z]{0,2}\b")
 
 
-def find_mentions(text: str) -> ClaimMentions:
-    phrases = find_phrases(text)
+def find_mentions(texts: tuple[str, ...]) -> list[ClaimMentions]:
+    return list(map(find_claim_mentions, texts, find_claim_phrases(texts)))
+
+
+def find_claim_mentions(text: str, phrases: list[Phrase]) -> ClaimMentions:
     references = []
     first_indexes: dict[Units, int] = {}
     for index, phrase in enumerate(phrases):
@@ -62,7 +65,7 @@ def is_exempt(text: str, phrase: Phrase) -> bool:
     """Return whether `phrase` takes "the" without referring back."""
     *modifiers, head = term = phrase.likely_term
     following = [*phrase.words, phrase.following][len(term)].text
-    if term[0].lemma in WORDS["selecting_modifiers"]:
+    if term[0].text.partition("-")[0] in WORDS["selecting_modifiers"]:
         return True
     if not modifiers and {head.lemma, f"{head.lemma}_{following}"} & WORDS["idioms"]:
         return True
@@ -74,11 +77,15 @@ def is_exempt(text: str, phrase: Phrase) -> bool:
 
 def is_inherent_property(term: list[Token]) -> bool:
     *modifiers, head = term
-    if not modifiers and ABSTRACT_NOUN.search(head.lemma):
-        return head.lemma not in WORDS["gerund_nouns"] | WORDS["nouns"]
+    if not modifiers and has_suffix(head, ABSTRACT_SUFFIX):
+        return True
     return head.lemma in WORDS["inherent_nouns"] and all(
         modifier.text in INHERENT_MODIFIERS for modifier in modifiers
     )
+
+
+def has_suffix(noun: Token, suffix: re.Pattern[str]) -> bool:
+    return noun.lemma not in CONCRETE_NOUNS and suffix.search(noun.lemma) is not None
 
 
 def get_introduced_keys(phrase: Phrase, terms: list[list[Token]]) -> Iterator[Units]:
@@ -101,8 +108,10 @@ def get_required_keys(term: list[Token]) -> list[Units]:
 
 
 def get_alternatives(term: list[Token]) -> Iterator[list[Units]]:
-    *modifiers, head = term
+    modifiers = term[:-1]
     yield get_required_keys(term)
+    # "the quick change tool holder" follows "a quick-change tool holder".
+    yield [join_lemmas(*(word.lemma for word in term))]
     # "the adjacent cells" follows "cells".
     if modifiers and modifiers[0].text in WORDS["optional_modifiers"]:
         yield get_required_keys(term[1:])
@@ -112,7 +121,7 @@ def get_alternatives(term: list[Token]) -> Iterator[list[Units]]:
         remainder = [word for word in term if word not in derived]
         yield [*(get_stem_key(word.text) for word in derived), *get_required_keys(remainder)]
     # "the comparing", "the comparing step" and "the comparison" follow "compare".
-    if ACTION_NOUN.search(term[0].lemma) and all(w.lemma in ("step", "means") for w in term[1:]):
+    if has_suffix(term[0], ACTION_SUFFIX) and all(w.lemma in ("step", "means") for w in term[1:]):
         yield [get_stem_key(term[0].text)]
     # "the fluid temperature" follows "a temperature of a fluid".
     for index, modifier in enumerate(modifiers, 1):
@@ -126,7 +135,7 @@ def create_reference(
     words = phrase.likely_term
     if shared_words and words[-1].word_class in MODIFIER_CLASSES:
         terms = [term for term in terms if term != words]
-        words += shared_words
+        words = words + shared_words
     start, end = get_span(words)
     name = " ".join(text[start:end].split())
     return BackReference(

@@ -14,6 +14,10 @@ class BackReference(NamedTuple):
     # The reference has an antecedent when all keys of any one alternative are introduced.
     alternatives: Sequence[Sequence[Units]]
 
+    @property
+    def keys(self) -> list[Units]:
+        return [key for keys in self.alternatives for key in keys]
+
 
 class ClaimMentions(NamedTuple):
     references: list[BackReference]

@@ -8,11 +8,13 @@ from wherein.patent.findings import Span
 from wherein.patent.languages import Language
 from wherein.patent.parsed_claim import ParsedClaim
 from wherein.patent.terms import cjk, english
+from wherein.patent.terms.cjk_patterns import ORDINAL
 from wherein.patent.terms.english_words import get_lemma
 from wherein.patent.terms.key_index import Units
 from wherein.patent.terms.word_lists import WORD_LISTS
 
-ENGLISH_WORD = re.compile(r"\w*[^\W\d]\w*")
+ENGLISH_WORD = re.compile(r"[^\W\d]\w*")
+CJK_NUMBER = re.compile(f"{ORDINAL}|[0-9]+[a-z]*")
 
 
 class ClaimTerm(NamedTuple):
@@ -26,7 +28,7 @@ class ClaimTerm(NamedTuple):
 
 def find_claim_terms(claims: list[ParsedClaim], language: Language) -> list[list[ClaimTerm]]:
     """Return the distinct terms that each claim mentions without a back-reference marker."""
-    mentions = [list(find_terms(claim.text, language)) for claim in claims]
+    mentions = find_terms(tuple(claim.text for claim in claims), language)
     referenced_keys = {term.key for terms in mentions for term in terms if term.is_reference}
     generic_keys = {split_units(noun, language) for noun in WORD_LISTS[language]["generic_nouns"]}
     terms_by_claim = []
@@ -47,27 +49,38 @@ def split_units(text: str, language: Language) -> Units:
     return cjk.get_key(text)
 
 
-def find_terms(text: str, language: Language) -> Iterator[ClaimTerm]:
-    return find_english_terms(text) if language is Language.EN else find_cjk_terms(text, language)
+def find_terms(texts: tuple[str, ...], language: Language) -> list[list[ClaimTerm]]:
+    if language is Language.EN:
+        return [
+            list(find_english_terms(text, phrases))
+            for text, phrases in zip(texts, english.find_claim_phrases(texts), strict=True)
+        ]
+    return [
+        list(find_cjk_terms(text, phrases, language))
+        for text, phrases in zip(texts, cjk.find_claim_phrases(texts, language), strict=True)
+    ]
 
 
-def find_english_terms(text: str) -> Iterator[ClaimTerm]:
-    for phrase in english.find_phrases(text):
-        words = phrase.likely_term
-        if english.is_noun(words[-1]):
-            span = english.get_span(words)
-            name = " ".join(text[slice(*span)].split())
-            key = split_units(name, Language.EN)
-            is_element = phrase.is_indefinite or phrase.is_quantified
-            yield ClaimTerm(name, key, span, phrase.is_reference, is_element)
+def find_english_terms(text: str, phrases: list[english.Phrase]) -> Iterator[ClaimTerm]:
+    for phrase in phrases:
+        shortest, likely = phrase.possible_terms[0], phrase.likely_term
+        # In "a magnet set in the sleeve", only a later back-reference shows where the term ends.
+        is_element = shortest == likely and (phrase.is_indefinite or phrase.is_quantified)
+        for words in [likely] if phrase.is_reference or shortest == likely else [shortest, likely]:
+            if english.is_noun(words[-1]):
+                span = english.get_span(words)
+                name = " ".join(text[slice(*span)].split())
+                key = split_units(name, Language.EN)
+                yield ClaimTerm(name, key, span, phrase.is_reference, is_element)
 
 
-def find_cjk_terms(text: str, language: Language) -> Iterator[ClaimTerm]:
-    # Only Chinese has this list. Its phrases include verbs, which no ending marks.
-    noun_suffixes = tuple(WORD_LISTS[language].get("noun_suffixes", ()))
-    for phrase in cjk.find_phrases(text, language):
-        is_noun = not noun_suffixes or phrase.key.endswith(noun_suffixes)
-        if not phrase.is_verbal and (is_noun or len(phrase.key) > 1):
-            name = cjk.get_term_text(text, phrase)
+def find_cjk_terms(text: str, phrases: list[cjk.Phrase], language: Language) -> Iterator[ClaimTerm]:
+    noun_suffixes = cjk.NOUN_SUFFIXES.get(language)
+    for phrase in phrases:
+        name = cjk.get_term_text(text, phrase)
+        key = cjk.get_key(name)
+        # A Chinese phrase without a noun suffix may be a verb.
+        is_noun = noun_suffixes is None or key.endswith(noun_suffixes)
+        if (is_noun or len(key) > 1) and not CJK_NUMBER.fullmatch(key):
             is_element = phrase.is_introduction and is_noun
-            yield ClaimTerm(name, phrase.key, phrase.term_span, phrase.is_reference, is_element)
+            yield ClaimTerm(name, key, phrase.term_span, phrase.is_reference, is_element)

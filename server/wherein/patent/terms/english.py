@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from enum import Enum, auto
-from functools import cached_property
+from functools import cached_property, lru_cache
 from itertools import pairwise
 
 from wherein.patent.findings import Span
@@ -28,10 +28,10 @@ class Phrase:
     """Consecutive content words: a term, and sometimes its verb ("spring urges")."""
 
     words: list[Token]
-    previous: Token  # The token before the words and their quantifiers.
+    previous: Token  # The token before the words and their quantifiers, often an article.
+    before_previous: Token
     following: Token
     is_quantified: bool
-    is_subject: bool
 
     @property
     def is_reference(self) -> bool:
@@ -42,6 +42,14 @@ class Phrase:
         return self.previous.text in INDEFINITE_ARTICLES
 
     @property
+    def is_subject(self) -> bool:
+        return self.before_previous.text in WORDS["subordinators"]
+
+    @property
+    def may_be_subject(self) -> bool:
+        return self.before_previous.text in (",", ";", ":", "and")
+
+    @property
     def precedes_object(self) -> bool:
         following = self.following
         return (
@@ -49,19 +57,25 @@ class Phrase:
         )
 
     @cached_property
-    def term_ends(self) -> dict[int, Likelihood]:
-        inner_ends = {end: rate_term_end(self, end) for end in range(1, len(self.words))}
-        return inner_ends | {len(self.words): Likelihood.LIKELY}
+    def rated_terms(self) -> list[tuple[list[Token], Likelihood]]:
+        prefixes = [
+            (self.words[:end], rate_term_end(self, end)) for end in range(1, len(self.words))
+        ]
+        return [*prefixes, (self.words, Likelihood.LIKELY)]
 
     @property
     def possible_terms(self) -> list[list[Token]]:
-        ends = self.term_ends.items()
-        return [self.words[:end] for end, rating in ends if rating is not Likelihood.IMPOSSIBLE]
+        return [term for term, rating in self.rated_terms if rating is not Likelihood.IMPOSSIBLE]
 
-    @property
+    @cached_property
     def likely_term(self) -> list[Token]:
-        ends = self.term_ends.items()
-        return next(self.words[:end] for end, rating in ends if rating is Likelihood.LIKELY)
+        return next(term for term, rating in self.rated_terms if rating is Likelihood.LIKELY)
+
+
+# The antecedent check, the term check and the analysis read the same claims in turn.
+@lru_cache(maxsize=2)
+def find_claim_phrases(texts: tuple[str, ...]) -> list[list[Phrase]]:
+    return [find_phrases(text) for text in texts]
 
 
 def find_phrases(text: str) -> list[Phrase]:
@@ -76,9 +90,9 @@ def find_phrases(text: str) -> list[Phrase]:
             phrase = Phrase(
                 words=words[:MAX_PHRASE_LENGTH],
                 previous=tokens[previous_index],
+                before_previous=tokens[previous_index - 1],
                 following=tokens[end],
                 is_quantified=previous_index != start,
-                is_subject=tokens[previous_index - 1].text in WORDS["subordinators"],
             )
             phrases.append(phrase)
             previous_index = end - 1
@@ -105,8 +119,8 @@ def rate_term_end(phrase: Phrase, end: int) -> Likelihood:
         return rate_end_before_gerund(phrase, word, is_last)
     if word.word_class is WordClass.PLURAL:
         return rate_end_before_plural(phrase, word, rest)
-    if is_last and word.text in WORDS["ambiguous_verbs"]:
-        return Likelihood.LIKELY if phrase.precedes_object else Likelihood.POSSIBLE
+    if word.text in WORDS["ambiguous_verbs"] and (is_last or phrase.may_be_subject):
+        return Likelihood.LIKELY if is_last and phrase.precedes_object else Likelihood.POSSIBLE
     return Likelihood.POSSIBLE if not rest and phrase.precedes_object else Likelihood.IMPOSSIBLE
 
 
@@ -116,9 +130,11 @@ def rate_end_before_gerund(phrase: Phrase, gerund: Token, is_last: bool) -> Like
         last_word = phrase.words[-1]
         if last_word.word_class is WordClass.PLURAL or last_word.text in WORDS["mass_nouns"]:
             return Likelihood.LIKELY if phrase.is_indefinite else Likelihood.POSSIBLE
-        return Likelihood.IMPOSSIBLE if phrase.is_reference else Likelihood.POSSIBLE
+        can_take_participle = phrase.may_be_subject or not phrase.is_reference
+        return Likelihood.POSSIBLE if can_take_participle else Likelihood.IMPOSSIBLE
     if gerund.text in WORDS["gerund_nouns"] and not phrase.precedes_object:
-        return Likelihood.IMPOSSIBLE
+        has_direction = phrase.following.text in WORDS["directional_prepositions"]
+        return Likelihood.POSSIBLE if has_direction else Likelihood.IMPOSSIBLE
     return Likelihood.LIKELY
 
 

@@ -9,6 +9,7 @@ from wherein.patent.languages import Language
 from wherein.patent.terms.word_lists import WORD_LISTS, WORD_PATTERNS
 
 WORDS = WORD_LISTS[Language.EN]
+PATTERNS = WORD_PATTERNS[Language.EN]
 FUNCTION_WORDS = (
     WORDS["determiners"]
     | WORDS["prepositions"]
@@ -22,9 +23,12 @@ SINGULAR_BY_PLURAL = {
 WORD_CACHE_SIZE = 20_000
 
 WORD = r"[^\W_]+(?:(?:-\n|[-‐‑/'’])[^\W_]+)*"
-QUANTIFIER = rf"{WORD_PATTERNS[Language.EN]['quantifiers']}(?![\w-])"
+QUANTIFIER = rf"{PATTERNS['quantifiers']}(?![\w-])"
 ABBREVIATION = r"(?<=\w )\((?-i:[A-Z][\w/-]{1,10})\)"
-TOKEN = re.compile(rf"{QUANTIFIER}|{WORD}|{ABBREVIATION}|\S", re.IGNORECASE)
+# The numerals of "first (10) and second (12) arms" do not end the phrase.
+MODIFIER = f"{PATTERNS['ordinals']}|{PATTERNS['adjectives']}"
+NUMBERED_MODIFIER = rf"(?P<modifier>{MODIFIER})\s?\(\d\w*\)"
+TOKEN = re.compile(rf"{NUMBERED_MODIFIER}|{QUANTIFIER}|{WORD}|{ABBREVIATION}|\S", re.IGNORECASE)
 PLURAL = re.compile(r"\w\w(?<![sui'’])s$")
 PLURAL_ENDING = re.compile(r"(?:(?<=ss|ch|sh|zz)e|(?<=x)e)?s$")
 IGNORED_IN_LEMMA = re.compile(r"['’]s$|[-‐‑\n()]")
@@ -90,6 +94,6 @@ def classify_word(word: str) -> WordClass:
 def tokenize_text(text: str) -> list[Token]:
     tokens = []
     for match in TOKEN.finditer(text):
-        word = match[0].lower()
+        word = (match["modifier"] or match[0]).lower()
         tokens.append(Token(word, get_lemma(word), classify_word(word), *match.span()))
     return tokens

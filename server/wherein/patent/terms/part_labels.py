@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 
 from wherein.patent.findings import Span
@@ -21,10 +21,14 @@ MAX_CJK_NAME_LENGTH = 20
 CJK_HEAD_LENGTH = 2
 YEAR = r"(?:19[5-9]|20[1-3])[0-9]"
 NUMERAL = re.compile(rf"(?!{YEAR})[1-9][0-9]{{0,3}}+[a-fA-F]?+['′]?+")
+NUMBER_AND_WORD = re.compile("[0-9]{1,2} (?P<word>[a-z]+)")
 NAME_DELIMITER_CLASSES = (WordClass.BOUNDARY, WordClass.QUANTIFIER, WordClass.VERB)
 HEAD_CLASSES = (WordClass.NOUN, WordClass.PLURAL, WordClass.GERUND, WordClass.ABBREVIATION)
-# A name starts after the last of these, so the text before it needs no parsing.
-CJK_NAME_PREFIX = re.compile(r".*(?:[,.;:)、。をはが]|[은는을를의]\s)", re.DOTALL)
+PUNCTUATION = "[,.;:)、。]"
+PARTICLE = r"[をはが]|[은는을를의]\s"
+EARLIER_NUMERAL_END = r"(?<=[^第제\sA-Za-z])[0-9](?![0-9A-Za-z次])"
+# Text that cannot be part of the name that follows it, and so needs no parsing.
+CJK_NAME_PREFIX = re.compile(f"(?s).*(?:{PUNCTUATION}|{PARTICLE}|{EARLIER_NUMERAL_END})")
 
 
 class PartName(NamedTuple):
@@ -56,7 +60,7 @@ def compile_numeral_list(language: Language) -> re.Pattern[str]:
     words = WORD_PATTERNS[language]
     separator = rf"\s?(?:,\s?)?(?:{words['conjunctions']}|{words['range_words']}|,)\s?"
     # Also "20: sleeve" in a list of numerals, where the name follows.
-    rest_of_number = r"[0-9A-Za-z×]|[./][0-9]|,000|-(?![0-9]{2,4}\b)[0-9]|\s?:"
+    rest_of_number = r"[0-9A-Za-z×]|[./][0-9]|(?<![0-9]{3}),[0-9]{3}|-(?![0-9]{2,4}\b)[0-9]|\s?:"
     unit = rf"[ -]?(?:{UNIT}|{LEXICONS[language].counters})"
     numeral = rf"{NUMERAL.pattern}(?!{rest_of_number}|{unit})"
     # "2 to 5 mm", but not "the pin 112, 5 mm long".
@@ -80,7 +84,7 @@ def find_english_name(text: str, numeral_index: int) -> PartName | None:
     if not words or classify_word(words[-1]) not in HEAD_CLASSES:
         return None
     key = tuple(map(get_lemma, words))
-    if key[-1] in WORDS["numbered_items"]:
+    if key[-1] in WORDS["numbered_items"] or is_count(words[-1], text, numeral_index):
         return None
     return PartName(
         span=Span(context_start + start, context_start + len(context)),
@@ -91,20 +95,37 @@ def find_english_name(text: str, numeral_index: int) -> PartName | None:
     )
 
 
+def is_count(previous_word: str, text: str, number_index: int) -> bool:
+    """Tell "holds 4 motors" from "the motor 4 turns" and "the motors 4 turn"."""
+    match = NUMBER_AND_WORD.match(text, number_index)
+    return match is not None and all(
+        classify_word(word) is WordClass.PLURAL for word in (previous_word, match["word"])
+    )
+
+
 def find_cjk_name(text: str, numeral_index: int, language: Language) -> PartName | None:
     start = max(0, numeral_index - MAX_CJK_NAME_LENGTH)
     if prefix := CJK_NAME_PREFIX.match(text, start, numeral_index):
         start = prefix.end()
-    context = text[start:numeral_index].rstrip("( \r\n")
+    name = parse_cjk_name(text[start:numeral_index].rstrip("( \r\n"), language)
+    return name and name._replace(span=Span(start + name.span.start, start + name.span.end))
+
+
+# A description repeats each name many times.
+@lru_cache(maxsize=2_000)
+def parse_cjk_name(context: str, language: Language) -> PartName | None:
+    """Return the name with which `context` ends, if any."""
     phrases = cjk.find_phrases(context, language)
-    if not phrases or phrases[-1].span.end < len(context):
+    if (
+        not phrases
+        or phrases[-1].term_span.end < len(context)
+        or is_numbered_item(context, language)
+    ):
         return None
     key = phrases[-1].key
-    if is_numbered_item(context, language):
-        return None
     ordinal = re.search(ORDINAL, key)
     return PartName(
-        span=Span(start + phrases[-1].term_span.start, start + len(context)),
+        span=phrases[-1].term_span,
         key=key,
         head=key[-CJK_HEAD_LENGTH:],
         ordinal=ordinal[0] if ordinal else None,

@@ -2,7 +2,6 @@
 
 import re
 import tomllib
-from collections.abc import Iterable
 from importlib.resources import files
 
 from wherein.patent.languages import Language
@@ -13,14 +12,21 @@ def load_word_lists(language: Language) -> dict[str, frozenset[str]]:
     return {name: frozenset(words.split()) for name, words in tomllib.loads(source).items()}
 
 
-def build_alternation(words: Iterable[str]) -> str:
+def build_alternation(words: frozenset[str], language: Language) -> str:
     """Return a pattern for any of `words`, longest first. `_` stands for optional whitespace."""
-    ordered = sorted(words, key=lambda word: (-len(word), word))
-    return "(?:" + "|".join(re.escape(word).replace("_", r"\s*") for word in ordered) + ")"
+    # Korean keeps its whitespace when matched, and a hard line wrap can fall inside a word.
+    gap = r"\n?+" if language is Language.KO else ""
+    patterns = [
+        gap.join(map(re.escape, word)).replace("_", r"\s*+")
+        for word in sorted(words, key=len, reverse=True)
+    ]
+    # The lookahead rejects most positions without trying each word.
+    initials = re.escape("".join({word[0] for word in words}))
+    return f"(?:(?=[{initials}])(?:{'|'.join(patterns)}))"
 
 
 WORD_LISTS = {language: load_word_lists(language) for language in Language}
 WORD_PATTERNS = {
-    language: {name: build_alternation(words) for name, words in word_lists.items()}
+    language: {name: build_alternation(words, language) for name, words in word_lists.items()}
     for language, word_lists in WORD_LISTS.items()
 }
