@@ -1,0 +1,1 @@
+"""Lays out a draft, a translation or a note as elements, and renders those as text or Word."""
