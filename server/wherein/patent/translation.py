@@ -1,12 +1,17 @@
 """The structured translation: aligned source and target segments, and their glossary."""
 
 from enum import StrEnum
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from wherein.core.schema import Schema
 from wherein.patent.draft import Block
 from wherein.patent.languages import Language
 from wherein.patent.layout import format_claim_label, format_paragraph_label
+
+
+class Direction(NamedTuple):
+    source: Language
+    target: Language
 
 
 class SegmentKind(StrEnum):
@@ -47,6 +52,10 @@ class Translation(Schema):
     language: Language
     segments: list[Segment]
     glossary: list[GlossaryEntry]
+
+    @property
+    def direction(self) -> Direction:
+        return Direction(self.source_language, self.language)
 
     @property
     def blocks(self) -> list[Block]:

@@ -1,18 +1,42 @@
 """Verifies that a translation preserves what decides a patent's scope."""
 
-from wherein.patent.translation import Translation
-from wherein.patent.translation_checks.findings import (
-    SegmentFinding,
-    SegmentFindingCode,
-    create_segment_finding,
-)
+from wherein.patent.translation import Direction, Segment, Translation
+from wherein.patent.translation_checks.coverage import check_length, check_script, find_untranslated
+from wherein.patent.translation_checks.findings import SegmentFinding, SegmentFindingCode
+from wherein.patent.translation_checks.numbers import check_numbers, check_units
+from wherein.patent.translation_checks.references import check_references, find_segment_references
+from wherein.patent.translation_checks.terms import TermChecker
+from wherein.patent.translation_checks.transitions import check_transitions
 
 __all__ = ["SegmentFinding", "SegmentFindingCode", "check_translation"]
 
+# A segment with more findings needs a new translation, not a longer list.
+MAX_FINDINGS_PER_SEGMENT = 8
+
+
+def check_segment(
+    segment: Segment, direction: Direction, term_checker: TermChecker
+) -> list[SegmentFinding]:
+    if finding := find_untranslated(segment, direction):
+        return [finding]
+    references = find_segment_references(segment, direction)
+    findings = [
+        *check_length(segment, direction),
+        *check_script(segment, direction),
+        *check_references(segment, references),
+        *check_transitions(segment, direction, references),
+        *check_numbers(segment, direction, references),
+        *check_units(segment),
+        *term_checker.check_segment(segment),
+    ]
+    return findings[:MAX_FINDINGS_PER_SEGMENT]
+
 
 def check_translation(translation: Translation) -> list[SegmentFinding]:
+    """Return the findings in the order of the segments."""
+    term_checker = TermChecker(translation.glossary, translation.direction)
     return [
-        create_segment_finding(SegmentFindingCode.MISSING_TRANSLATION, segment)
+        finding
         for segment in translation.segments
-        if not segment.text.strip()
+        for finding in check_segment(segment, translation.direction, term_checker)
     ]

@@ -15,21 +15,33 @@ from wherein.patent.translation import Segment
 class SegmentFindingCode(StrEnum):
     MISSING_TRANSLATION = "missing_translation"
     WRONG_LANGUAGE = "wrong_language"
+    WRONG_SCRIPT = "wrong_script"
     INCOMPLETE_TRANSLATION = "incomplete_translation"
     CHANGED_NUMBER = "changed_number"
     MISSING_NUMBER = "missing_number"
     ADDED_NUMBER = "added_number"
     CHANGED_CLAIM_REFERENCE = "changed_claim_reference"
+    MISSING_CLAIM_REFERENCE = "missing_claim_reference"
+    BROADENED_TRANSITION = "broadened_transition"
+    NARROWED_TRANSITION = "narrowed_transition"
     CHANGED_TRANSITION = "changed_transition"
     MISSING_TERM = "missing_term"
+    REGIONAL_TERM = "regional_term"
 
 
-# A correct translation can cause these two, by a terse style or a pronoun.
-WARNING_CODES = {SegmentFindingCode.INCOMPLETE_TRANSLATION, SegmentFindingCode.MISSING_TERM}
+# A correct translation can cause these, by a terse style, a pronoun or a quotation.
+WARNING_CODES = {
+    SegmentFindingCode.INCOMPLETE_TRANSLATION,
+    SegmentFindingCode.MISSING_TERM,
+    SegmentFindingCode.REGIONAL_TERM,
+}
 
 
 class SegmentFinding(Schema):
-    """`source_span` is in the segment's `source_text`, and `span` in its `text`."""
+    """`source_span` is in the segment's `source_text`, and `span` in its `text`.
+
+    An excerpt is the text of its span, or "". `expected_term` is set for the two term codes.
+    """
 
     id: str
     code: SegmentFindingCode
@@ -37,7 +49,9 @@ class SegmentFinding(Schema):
     block_id: str
     source_span: TextRange | None
     span: TextRange | None
-    params: dict[str, str]
+    source_excerpt: str
+    excerpt: str
+    expected_term: str | None
 
 
 def create_segment_finding(
@@ -45,7 +59,7 @@ def create_segment_finding(
     segment: Segment,
     source_span: Span | None = None,
     span: Span | None = None,
-    **params: str,
+    expected_term: str | None = None,
 ) -> SegmentFinding:
     # The ID covers the translated text, so a dismissal lasts until that text changes.
     identity = f"{code}:{segment.id}:{source_span}:{span}:{hash_block_text(segment.text)}"
@@ -56,5 +70,7 @@ def create_segment_finding(
         block_id=segment.id,
         source_span=source_span and convert_to_text_range(segment.source_text, source_span),
         span=span and convert_to_text_range(segment.text, span),
-        params=params,
+        source_excerpt=segment.source_text[slice(*source_span)] if source_span else "",
+        excerpt=segment.text[slice(*span)] if span else "",
+        expected_term=expected_term,
     )

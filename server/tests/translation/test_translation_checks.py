@@ -1,0 +1,295 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from wherein.patent.languages import Language
+from wherein.patent.translation import GlossaryEntry, Segment, Translation
+from wherein.patent.translation_checks import check_translation
+
+
+def check_pair(direction, source_text, text, kind="paragraph", glossary=None):
+    source_language, language = direction.split(">")
+    segment = Segment(id="segment-1", kind=kind, number=4, source_text=source_text, text=text)
+    entries = [
+        GlossaryEntry(source_term=source_term, target_term=target_term, origin="invention")
+        for source_term, target_term in (glossary or {}).items()
+    ]
+    return check_translation(
+        Translation(
+            source_language=source_language, language=language, segments=[segment], glossary=entries
+        )
+    )
+
+
+def summarize_findings(findings):
+    return [(finding.code, finding.source_excerpt, finding.excerpt) for finding in findings]
+
+
+@pytest.mark.parametrize(
+    ("direction", "source_text", "text"),
+    [
+        ("en>ja", "The ratio is 1.035.", "比は１．０３５である。"),
+        ("en>ja", "A first arm and a second arm turn.", "第1のアーム及び第２のアームが回る。"),
+        ("zh-Hans>en", "设有三个弹簧。", "Three springs are provided."),
+        ("zh-Hans>ja", "第十二机臂有三个孔。", "第１２のアームは３つの孔を有する。"),
+        ("zh-Hans>ko", "第一二极管导通。", "제1 다이오드가 도통된다."),
+        ("zh-Hans>en", "含量为百分之五十。", "The content is 50%."),
+        ("zh-Hans>en", "间隙为0 .5毫米。", "The gap is 0.5 mm."),
+        ("zh-Hans>en", "温度为零下20度。", "The temperature is -20°C."),
+        ("zh-Hans>en", "温度为10℃-20℃。", "The temperature is 10°C to 20°C."),
+        ("en>zh-Hans", "It lasts 15,000 or 3 million cycles.", "其寿命为1.5万次或300万次。"),
+        ("en>ko", "It lasts 15,000 cycles.", "1만 5천 회를 견딘다."),
+        ("en>ja", "The twenty-first pin has a pair of ribs.", "第２１のピンは１対のリブを有する。"),
+        (
+            "en>ja",
+            "The secondary cell is read once per second.",
+            "２次電池は１秒あたり１回読まれる。",
+        ),
+        ("en>zh-Hans", "A 3D sensor detects CO2 over 5 m².", "三维传感器检测5平方米内的二氧化碳。"),
+        ("ko>en", "세 개의 스프링(130)이 있다.", "There are 3 springs 130."),
+        ("ja>en", "アーム１１０，１２０が回る。", "The arms 110 and 120 turn."),
+        ("ja>en", "平成２０年３月５日に出願された。", "It was filed on March 5, 2008."),
+        (
+            "en>ja",
+            "The rib 12a in FIG. 2A is 5m long.",
+            "図２Ａのリブ１２ａの長さは５メートルである。",
+        ),
+        ("en>ja", "The arm 10 turns until the arm 10 stops.", "アーム１０は停止するまで回る。"),
+    ],
+)
+def test_equivalent_numbers_pass(direction, source_text, text):
+    assert summarize_findings(check_pair(direction, source_text, text)) == []
+
+
+@pytest.mark.parametrize(
+    ("direction", "source_text", "text", "expected_excerpts"),
+    [
+        ("en>ja", "The ratio is 1.035.", "比は１．０６５である。", ("1.035", "１．０６５")),
+        ("en>ko", "The ratio is 1.035.", "비율은 1,035이다.", ("1.035", "1,035")),
+        ("en>ko", "The gap is 1.50 mm.", "간격은 1.5 mm이다.", ("1.50", "1.5")),
+        ("en>zh-Hans", "The gap is 5 mm.", "间隙为5厘米。", ("5 mm", "5厘米")),
+        ("en>zh-Hans", "It works at -20°C.", "其在20℃下工作。", ("-20", "20")),
+        ("en>zh-Hans", "It lasts 3 million cycles.", "其寿命为30万次。", ("3 million", "30万")),
+        ("en>zh-Hans", "It lasts 3 million cycles.", "其寿命为3万次。", ("3 million", "3万")),
+        ("en>zh-Hant", "The rib 12a bends.", "肋12b彎曲。", ("12a", "12b")),
+        ("en>zh-Hans", "See FIG. 2A.", "参见图2C。", ("2A", "2C")),
+        ("en>zh-Hans", "It has at least two ribs.", "其具有至少三个肋。", ("two", "三个")),
+        ("zh-Hans>en", "第二机臂转动。", "The third arm turns.", ("第二", "third")),
+        ("en>ja", "R1 is methyl.", "Ｒ２はメチルである。", ("1", "２")),
+    ],
+)
+def test_changed_number_is_reported(direction, source_text, text, expected_excerpts):
+    findings = check_pair(direction, source_text, text)
+
+    assert summarize_findings(findings) == [("changed_number", *expected_excerpts)]
+
+
+def test_dropped_reference_numeral_is_reported():
+    findings = check_pair("en>ko", "The sleeve 120 slides.", "슬리브는 미끄러진다.")
+
+    assert summarize_findings(findings) == [("missing_number", "120", "")]
+
+
+def test_added_number_is_reported():
+    findings = check_pair("ja>en", "スリーブは摺動する。", "The sleeve slides 25 mm.")
+
+    assert summarize_findings(findings) == [("added_number", "", "25")]
+
+
+def test_exchanged_reference_numerals_are_reported():
+    findings = check_pair(
+        "en>ko",
+        "The sleeve 120 covers the hinge 110.",
+        "슬리브(110)는 힌지(120)를 덮는다.",
+        glossary={"sleeve": "슬리브", "hinge": "힌지"},
+    )
+
+    assert summarize_findings(findings) == [
+        ("changed_number", "sleeve 120", "슬리브(110)"),
+        ("changed_number", "hinge 110", "힌지(120)"),
+    ]
+
+
+def test_spans_count_utf16_units():
+    [finding] = check_pair("en>ja", "The ratio is 1.035.", "𠮷の比は1.065である。")
+
+    assert (finding.span.start, finding.span.end) == (5, 10)
+
+
+@pytest.mark.parametrize(
+    ("direction", "source_text", "text"),
+    [
+        (
+            "en>ja",
+            "The arm of any preceding claim.",
+            "請求項１から３のいずれか１項に記載のアーム。",
+        ),
+        ("en>ko", "The arm of claim 1 or 2.", "제1항 또는 제2항에 있어서, 암."),
+        ("zh-Hant>en", "如請求項1至3中任一項所述之機臂。", "The arm of any one of claims 1-3."),
+    ],
+)
+def test_equivalent_claim_reference_passes(direction, source_text, text):
+    assert check_pair(direction, source_text, text, "claim") == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_code"),
+    [
+        ("根据权利要求1或2所述的机臂。", "changed_claim_reference"),
+        ("根据权利要求1至3所述的机臂。", "changed_claim_reference"),
+        ("根据权利要求1和3所述的机臂。", "changed_claim_reference"),
+        ("一种机臂。", "missing_claim_reference"),
+    ],
+)
+def test_altered_dependency_is_reported(text, expected_code):
+    findings = check_pair("en>zh-Hans", "The arm of claim 1 or 3.", text, "claim")
+
+    assert [finding.code for finding in findings] == [expected_code]
+
+
+OPEN_CLAIMS = {
+    "en": "An alloy comprising iron and nickel.",
+    "zh-Hans": "一种合金，包含铁和镍。",
+    "zh-Hant": "一種合金，包含鐵及鎳。",
+    "ko": "철 및 니켈을 포함하는 합금.",
+    "ja": "鉄及びニッケルを含む合金。",
+}
+CLOSED_CLAIMS = {
+    "en": "An alloy consisting of iron and nickel.",
+    "zh-Hans": "一种合金，由铁和镍组成。",
+    "zh-Hant": "一種合金，由鐵及鎳組成。",
+    "ko": "철 및 니켈로 이루어진 합금.",
+    "ja": "鉄及びニッケルからなる合金。",
+}
+PARTLY_CLOSED_CLAIMS = {
+    "en": "An alloy consisting essentially of iron and nickel.",
+    "zh-Hans": "一种合金，基本上由铁和镍组成。",
+    "zh-Hant": "一種合金，基本上由鐵及鎳組成。",
+    "ko": "철 및 니켈로 필수적으로 이루어진 합금.",
+    "ja": "鉄及びニッケルから本質的になる合金。",
+}
+DIRECTIONS = [
+    f"{source}>{target}" for source in Language for target in Language if source != target
+]
+
+
+@pytest.mark.parametrize("direction", DIRECTIONS)
+@pytest.mark.parametrize(
+    ("source_claims", "target_claims", "expected_codes"),
+    [
+        (OPEN_CLAIMS, OPEN_CLAIMS, []),
+        (CLOSED_CLAIMS, CLOSED_CLAIMS, []),
+        (PARTLY_CLOSED_CLAIMS, PARTLY_CLOSED_CLAIMS, []),
+        (OPEN_CLAIMS, CLOSED_CLAIMS, ["narrowed_transition"]),
+        (CLOSED_CLAIMS, OPEN_CLAIMS, ["broadened_transition"]),
+        (PARTLY_CLOSED_CLAIMS, CLOSED_CLAIMS, ["changed_transition"]),
+        (OPEN_CLAIMS, PARTLY_CLOSED_CLAIMS, ["changed_transition"]),
+    ],
+)
+def test_transition_must_keep_its_class(direction, source_claims, target_claims, expected_codes):
+    source, target = direction.split(">")
+
+    findings = check_pair(direction, source_claims[source], target_claims[target], "claim")
+
+    assert [finding.code for finding in findings] == expected_codes
+
+
+@pytest.mark.parametrize(
+    ("direction", "source_text", "text"),
+    [
+        ("ja>en", "金属からなるスリーブを備えるアーム。", "An arm comprising a metal sleeve."),
+        ("en>ko", "An arm comprising a metal sleeve.", "금속으로 이루어진 슬리브를 포함하는 암."),
+        (
+            "en>zh-Hans",
+            "An alloy comprising a metal selected from the group consisting of iron and nickel.",
+            "一种合金，包含选自铁和镍的金属。",
+        ),
+    ],
+)
+def test_material_or_markush_group_is_no_transition(direction, source_text, text):
+    assert check_pair(direction, source_text, text, "claim") == []
+
+
+def test_closed_transition_is_reported_beside_an_unrelated_open_word():
+    source_text = "An arm comprising a hinge and a sleeve that has a bore."
+    text = "ヒンジと、孔を有するスリーブと、からなるアーム。"
+
+    findings = check_pair("en>ja", source_text, text, "claim")
+
+    assert summarize_findings(findings) == [("narrowed_transition", "comprising", "からなる")]
+
+
+def test_synonym_of_a_glossary_term_is_reported():
+    [finding] = check_pair(
+        "en>ja", "The sleeves slide.", "筒が滑る。", glossary={"sleeve": "スリーブ"}
+    )
+
+    assert (finding.code, finding.source_excerpt, finding.expected_term) == (
+        "missing_term",
+        "sleeves",
+        "スリーブ",
+    )
+
+
+@pytest.mark.parametrize(
+    ("direction", "source_text", "text", "glossary"),
+    [
+        ("en>ja", "The arm springs back.", "アームは元に戻る。", {"spring": "ばね"}),
+        (
+            "en>ja",
+            "The spring seat turns.",
+            "受座が回る。",
+            {"spring": "ばね", "spring seat": "受座"},
+        ),
+        ("ja>en", "電池が並ぶ。", "Batteries are aligned.", {"電池": "battery"}),
+        ("ja>en", "スピンドルが回る。", "The shaft turns.", {"ピン": "pin"}),
+        ("en>ko", "The cam surface wears.", "캠 면이 마모된다.", {"cam surface": "캠면"}),
+    ],
+)
+def test_other_forms_and_senses_of_a_term_pass(direction, source_text, text, glossary):
+    assert check_pair(direction, source_text, text, glossary=glossary) == []
+
+
+def test_mainland_term_in_traditional_characters_is_reported():
+    [finding] = check_pair("zh-Hans>zh-Hant", "传感器检测套筒。", "傳感器檢測套筒。")
+
+    assert (finding.code, finding.excerpt, finding.expected_term) == (
+        "regional_term",
+        "傳感器",
+        "感測器",
+    )
+
+
+@pytest.mark.parametrize(
+    ("direction", "source_text", "text", "expected_code"),
+    [
+        ("en>ja", "The sleeve 120 slides.", " ", "missing_translation"),
+        ("en>ja", "The sleeve slides.", "The sleeve slides.", "wrong_language"),
+        ("en>zh-Hant", "The spring pushes the hinge.", "弹簧推动铰链。", "wrong_language"),
+        ("en>zh-Hant", "The spring pushes the hinge.", "該彈簧會推動該铰链。", "wrong_script"),
+        ("ja>en", "ばねは套筒を押す。", "The spring pushes the 套筒 forward.", "wrong_script"),
+        ("en>ja", "The sleeve slides along the boom. " * 6, "摺動する。", "incomplete_translation"),
+    ],
+)
+def test_untranslated_text_is_reported(direction, source_text, text, expected_code):
+    findings = check_pair(direction, source_text, text)
+
+    assert [finding.code for finding in findings] == [expected_code]
+
+
+@pytest.mark.parametrize(
+    "text", ["Fmax = k × sin(θ)", "Smith et al., Folding Rotors, vol. 12, pp. 3-9."]
+)
+def test_formula_or_citation_may_stay_untranslated(text):
+    assert check_pair("en>ja", text, text) == []
+
+
+NUMERIC_TEXT = st.text("0123456789１２.,- ²①ſİ万천十第一点aAm°%平成\n(") | st.text()
+
+
+@settings(deadline=None)
+@given(st.sampled_from(DIRECTIONS), NUMERIC_TEXT, NUMERIC_TEXT, NUMERIC_TEXT)
+def test_excerpts_come_from_their_segment(direction, source_text, text, term):
+    findings = check_pair(direction, source_text, text, "claim", {term: term})
+
+    assert all(item.source_excerpt in source_text and item.excerpt in text for item in findings)

@@ -1,0 +1,96 @@
+"""Compares the numbers, reference numerals and units of a segment's two texts."""
+
+import re
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import zip_longest
+
+from wherein.patent.claim_references import ClaimReference
+from wherein.patent.findings import Span
+from wherein.patent.languages import Language
+from wherein.patent.measurements import Measurement, find_measurements
+from wherein.patent.patterns import fold_width
+from wherein.patent.translation import Direction, Segment
+from wherein.patent.translation_checks.digit_numbers import find_digit_numbers
+from wherein.patent.translation_checks.findings import (
+    SegmentFinding,
+    SegmentFindingCode,
+    create_segment_finding,
+)
+from wherein.patent.translation_checks.number_mentions import Notation, NumberMention
+from wherein.patent.translation_checks.references import SegmentReferences
+from wherein.patent.translation_checks.spelled_numbers import find_spelled_numbers
+
+DIGIT_RUN = re.compile(r"\d+")
+
+
+def exclude_mentions(mentions: Iterable[NumberMention], spans: list[Span]) -> list[NumberMention]:
+    excluded_indexes = {index for span in spans for index in range(*span)}
+    return [mention for mention in mentions if mention.span.start not in excluded_indexes]
+
+
+def find_numbers(
+    text: str, language: Language, references: Sequence[ClaimReference]
+) -> list[NumberMention]:
+    """Return the numbers outside `references`, which have a check of their own."""
+    folded_text = fold_width(text)
+    digit_numbers = list(find_digit_numbers(folded_text, language))
+    spelled_numbers = exclude_mentions(
+        find_spelled_numbers(folded_text, language), [mention.span for mention in digit_numbers]
+    )
+    return exclude_mentions(digit_numbers + spelled_numbers, [item.span for item in references])
+
+
+def find_unmatched_spans(
+    mentions: Sequence[NumberMention], others: Sequence[NumberMention]
+) -> dict[Notation, list[Span]]:
+    """Return the first mention of each number that `others` lack.
+
+    Counts are not compared, because languages repeat a part's name at different rates.
+    """
+    known_values = {value for other in others for reading in other.readings for value in reading}
+    spans: dict[Notation, dict[frozenset[str], Span]] = {notation: {} for notation in Notation}
+    for mention in mentions:
+        if not any(reading <= known_values for reading in mention.readings):
+            spans[mention.notation].setdefault(frozenset(mention.readings[0]), mention.span)
+    return {notation: list(by_value.values()) for notation, by_value in spans.items()}
+
+
+def check_numbers(
+    segment: Segment, direction: Direction, references: SegmentReferences
+) -> Iterator[SegmentFinding]:
+    source_numbers = find_numbers(segment.source_text, direction.source, references.source)
+    target_numbers = find_numbers(segment.text, direction.target, references.target)
+    missing = find_unmatched_spans(source_numbers, target_numbers)
+    added = find_unmatched_spans(target_numbers, source_numbers)
+    for source_span, span in zip_longest(missing[Notation.DIGITS], added[Notation.DIGITS]):
+        if source_span and span:
+            code = SegmentFindingCode.CHANGED_NUMBER
+        else:
+            code = SegmentFindingCode.ADDED_NUMBER if span else SegmentFindingCode.MISSING_NUMBER
+        yield create_segment_finding(code, segment, source_span, span)
+    for notation in (Notation.COUNT, Notation.ORDINAL, Notation.INDEX):
+        for spans in zip(missing[notation], added[notation], strict=False):
+            yield create_segment_finding(SegmentFindingCode.CHANGED_NUMBER, segment, *spans)
+
+
+def index_measurements(text: str) -> dict[tuple[str, ...], list[Measurement]]:
+    """Group measurements by their digits and dimension, so that 5 mm and 5 cm share a key."""
+    groups: dict[tuple[str, ...], list[Measurement]] = {}
+    for measurement in find_measurements(text):
+        digits = DIGIT_RUN.findall(fold_width(text[slice(*measurement.span)]))
+        dimensions = {quantity.dimension for quantity in measurement.quantities}
+        groups.setdefault((*digits, *dimensions), []).append(measurement)
+    return groups
+
+
+def check_units(segment: Segment) -> Iterator[SegmentFinding]:
+    source_groups = index_measurements(segment.source_text)
+    if not source_groups:
+        return
+    for key, measurements in index_measurements(segment.text).items():
+        originals = source_groups.get(key, [])
+        expected_quantities = {original.quantities for original in originals}
+        if originals and expected_quantities.isdisjoint(item.quantities for item in measurements):
+            yield create_segment_finding(
+                SegmentFindingCode.CHANGED_NUMBER, segment, originals[0].span, measurements[0].span
+            )
