@@ -10,9 +10,8 @@ from wherein.models.base import JsonObject
 from wherein.models.documents import Document
 from wherein.models.runs import Run
 from wherein.patent.draft import Draft
+from wherein.patent.editing.blocks import DocumentBody
 from wherein.patent.translation import Translation
-
-DocumentBody = Draft | Translation
 
 
 async def load_document(

@@ -4,11 +4,16 @@ Claim and paragraph numbers follow from position, and a claim's parents from par
 """
 
 from enum import StrEnum
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
+
+from pydantic import StringConstraints
 
 from wherein.core.schema import Schema
 from wherein.patent.languages import Language
+
+# A block ID in a request. Errors repeat it, so it must not be able to carry text.
+BlockId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 
 
 class Block(Schema):
@@ -75,6 +80,10 @@ class Draft(Schema):
     features: list[Feature]
     figures: list[Figure]
     questions: list[str]
+
+    @property
+    def claim_ids(self) -> list[str]:
+        return [claim.id for claim in self.claims]
 
     @property
     def paragraphs(self) -> list[Block]:
