@@ -40,12 +40,20 @@ def test_unquoted_feature_is_reported_on_its_first_claim():
     assert list_findings("added_feature", draft) == [("c0", "pins")]
 
 
+def test_unclaimed_feature_is_reported_on_its_paragraph():
+    draft = build_draft(claims=[], paragraph="The lamp has a pin.")
+
+    assert list_findings("added_feature", draft) == [("p1", "pin")]
+
+
 def test_quoted_feature_is_not_reported():
     assert list_findings("added_feature", build_draft(["A lamp having a pin."], quote="peg")) == []
 
 
 def test_feature_that_an_edit_removed_is_not_reported():
-    assert list_findings("added_feature", build_draft(["A lamp having a spindle."])) == []
+    draft = build_draft(["A lamp having a spindle."], paragraph="The lamp has a pin.")
+
+    assert list_findings("added_feature", draft) == []
 
 
 @pytest.mark.parametrize(
@@ -82,6 +90,7 @@ def test_absent_disclosure_skips_addition_checks():
         ("１２００ｒｐｍ", "1,200 RPM"),
         ("10,000 cycles", "1万回"),
         ("10000次", "10 000 cycles"),
+        ("５０００回の回動", "5000回回転させた"),
         ("20 mm", "2cm"),
         ("2.5毫米", "2,5 mm"),
         ("2千克", "2 kg"),

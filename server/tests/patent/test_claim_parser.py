@@ -141,6 +141,14 @@ def test_splits_description_at_paragraph_labels():
     ]
 
 
+def test_list_of_numerals_is_not_a_paragraph():
+    text = "SUMMARY\nThe lamp 1 stands.\n1 lamp\n2 base\n3 shade"
+
+    [paragraph] = parse_application(text, Language.EN).paragraphs
+
+    assert paragraph.text == "The lamp 1 stands."
+
+
 def test_reads_title_between_disclaimer_and_description():
     text = f"This is not legal advice.\n\nStable lamp\n\n{DESCRIPTION}"
 

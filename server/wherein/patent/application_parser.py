@@ -11,6 +11,10 @@ from wherein.patent.languages import Language
 from wherein.patent.parsed_claim import ParsedClaim
 
 PARAGRAPH_BREAK = re.compile(r"(?<=[.。．])\n|\n\n")
+# Three or more lines such as "10 base". In prose, the numeral follows the name.
+NUMERAL_LIST = re.compile(
+    r"(?:^\d[^\s.。．]{0,12}+[ \u3000:：…][^\n.。．]{1,60}+(?:\n|\Z)){3,}", re.MULTILINE
+)
 TITLE_END = re.compile(rf"\n(?:\n|{FIELD_CODE})")
 # One or two lines with no sentence punctuation.
 UNHEADED_TITLE = re.compile(r"[^\n.。．:：]++(?:\n[^\n.。．:：]++)?")
@@ -79,8 +83,9 @@ def find_abstract(parts: list[Part]) -> str | None:
 
 
 def split_paragraphs(part: Part) -> list[Part]:
-    separator = PARAGRAPH_LABEL if PARAGRAPH_LABEL.search(part.text) else PARAGRAPH_BREAK
-    return [Part(part.kind, text.strip()) for text in separator.split(part.text) if text.strip()]
+    prose = NUMERAL_LIST.sub("", part.text)
+    separator = PARAGRAPH_LABEL if PARAGRAPH_LABEL.search(prose) else PARAGRAPH_BREAK
+    return [Part(part.kind, text.strip()) for text in separator.split(prose) if text.strip()]
 
 
 def find_paragraphs(parts: list[Part]) -> list[Part]:

@@ -22,8 +22,9 @@ LINE_FINAL_PERIOD = re.compile(r"[.。．]$", re.MULTILINE)
 SENTENCE_FINAL_LINE_BREAK = re.compile(r"(?<=[.。．])\n")
 # After this many more sentences, the text is a description and not a faulty last claim.
 MIN_DESCRIPTION_SENTENCE_COUNT = 3
-# Outweighs every rating from `rate_first_labels`.
-HEADING_RATING = 10
+# Each outweighs every rating from `rate_first_labels`.
+TEXT_START_RATING = 10
+HEADING_RATING = 20
 
 
 class ExtractedClaims(NamedTuple):
@@ -112,9 +113,11 @@ def find_claims_start(parts: list[Part], language: Language) -> ClaimsStart | No
         starts_text = part.kind is None and first.span.start == 0
         reads_as_claim = first.has_transition or first.has_reference or first.has_status
         if part.kind is PartKind.CLAIMS and (first.starts_line or ratings[0] > 0):
-            ratings[0] += 2 * HEADING_RATING
-        elif starts_text:
-            ratings[0] += HEADING_RATING if reads_as_claim else len(parts) == 1
+            ratings[0] += HEADING_RATING
+        elif starts_text and reads_as_claim:
+            ratings[0] += TEXT_START_RATING
+        elif starts_text and len(parts) == 1:
+            ratings[0] += 1
         rating = max(ratings)
         if rating > 0:
             starts.append(ClaimsStart(rating, part_index, candidates[ratings.index(rating) :]))

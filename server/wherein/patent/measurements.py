@@ -9,7 +9,7 @@ from typing import NamedTuple
 from wherein.patent.findings import Span
 from wherein.patent.lexicons import CONNECTOR_WORD, FIGURE_KEYWORD, LEXICONS
 from wherein.patent.patterns import fold_width
-from wherein.patent.units import UNIT, UNITS_BY_SPELLING
+from wherein.patent.units import UNIT, UNIT_OR_HOMOGRAPH, UNITS_BY_SPELLING
 
 MULTIPLIERS = {"千": 1000, "천": 1000, "万": 10_000, "萬": 10_000, "만": 10_000}
 NUMBER_WORDS = {
@@ -37,7 +37,9 @@ SPELLED_NUMBER = re.compile(
 )
 # How users write measurements in notes: "2, 3 or 5 MM", "2,5 mm", "10 000 cycles", "12v".
 NUMBER_LIST = rf"{NUMBERS}(?:(?:[,、/] ?| (?=\d{{3}})){NUMBERS}){{0,8}}+"
-INFORMAL_MEASUREMENT = re.compile(rf"(?=[\d.])({NUMBER_LIST})[\s\[-]{{0,3}}((?i:{UNIT}))")
+INFORMAL_MEASUREMENT = re.compile(
+    rf"(?=[\d.])({NUMBER_LIST})[\s\[-]{{0,3}}((?i:{UNIT_OR_HOMOGRAPH}))"
+)
 DECIMAL_COMMA = re.compile(r"(?<=\d),(?=\d)")
 THOUSANDS_SPACE = re.compile(r"(?<=\d)\s(?=\d{3})")
 UNITS_BY_FOLDED_SPELLING = {

@@ -69,4 +69,5 @@ UNITS_BY_SPELLING = list_spellings()
 SPELLING = "|".join(map(re.escape, sorted(UNITS_BY_SPELLING, key=len, reverse=True)))
 HOMOGRAPH = "|".join(lexicon.unit_homographs for lexicon in LEXICONS.values())
 LATIN_WORD_END = r"(?!(?<=[A-Za-z])[A-Za-z])"
-UNIT = rf"(?:(?!{HOMOGRAPH})(?:{SPELLING}){LATIN_WORD_END})"
+UNIT_OR_HOMOGRAPH = rf"(?:(?:{SPELLING}){LATIN_WORD_END})"
+UNIT = rf"(?:(?!{HOMOGRAPH}){UNIT_OR_HOMOGRAPH})"

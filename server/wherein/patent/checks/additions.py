@@ -5,7 +5,7 @@ from collections.abc import Callable
 from functools import partial
 
 from wherein.patent.citations import find_missing_figures, find_unsupplied_patent_numbers
-from wherein.patent.draft import Draft
+from wherein.patent.draft import Block, Draft, Feature
 from wherein.patent.findings import Finding, FindingCode, Span, create_finding
 from wherein.patent.measurements import find_unsupplied_measurements
 from wherein.patent.patterns import SPACE, fold_width
@@ -23,27 +23,39 @@ def find_feature_name(name: str, text: str) -> Span | None:
     return Span(*match.span()) if match else None
 
 
+def number_claims(draft: Draft) -> dict[str, int]:
+    return {claim.id: number for number, claim in enumerate(draft.claims, start=1)}
+
+
+def find_first_recitation(feature: Feature, draft: Draft) -> tuple[Block, Span] | None:
+    """Search the claims that list `feature`. A rewrite of another block adds an unlisted one."""
+    claims: list[Block] = [claim for claim in draft.claims if feature.id in claim.feature_ids]
+    for block in claims or [*draft.paragraphs, draft.abstract, draft.title]:
+        if span := find_feature_name(feature.name, block.text):
+            return block, span
+    return None
+
+
 def check_added_features(draft: Draft) -> list[Finding]:
-    """Report each feature without a quote on the first claim that still recites it."""
-    unreported = {feature.id: feature for feature in draft.features if feature.quote is None}
-    findings = []
-    for number, claim in enumerate(draft.claims, start=1):
-        for feature_id in claim.feature_ids:
-            feature = unreported.get(feature_id)
-            if feature and (span := find_feature_name(feature.name, claim.text)):
-                findings.append(
-                    create_finding(
-                        FindingCode.ADDED_FEATURE, claim, span, number, feature=feature.name
-                    )
-                )
-                del unreported[feature_id]
-    return findings
+    """Report each feature without a quote once, where the draft first recites it."""
+    claim_numbers = number_claims(draft)
+    findings = {}
+    for feature in draft.features:
+        if feature.quote is None and (recitation := find_first_recitation(feature, draft)):
+            block, span = recitation
+            number = claim_numbers.get(block.id)
+            finding = create_finding(
+                FindingCode.ADDED_FEATURE, block, span, number, feature=feature.name
+            )
+            # Two rewrites may add features with the same name.
+            findings[finding.id] = finding
+    return list(findings.values())
 
 
 def check_blocks(
     draft: Draft, code: FindingCode, find_spans: Callable[[str], list[Span]], **params: str | int
 ) -> list[Finding]:
-    claim_numbers = {claim.id: number for number, claim in enumerate(draft.claims, start=1)}
+    claim_numbers = number_claims(draft)
     return [
         create_finding(code, block, span, claim_numbers.get(block.id), **params)
         for block in draft.blocks

@@ -83,10 +83,10 @@ LEXICON = Lexicon(
         "dB": "デシベル",
         "cycles": "回, サイクル",
     },
-    # Before most other Han characters, 分 and 回 start a word such as 分割 or 回路. 2次 is "secondary".
-    unit_homographs=(
-        r"[分回](?![間以未程後前毎経繰鐘钟貝贝])[一-鿿]|分の\d|次(?<=[123]次)(?<!\d\d次)"
-    ),
+    # Before most Han characters, 分 and 回 start a word such as 分割 or 回路, also in Chinese.
+    unit_homographs=r"[分回](?![間以未程後前毎経繰鐘钟貝贝])[一-鿿]"
+    # 3分の1 is a fraction, and 2次 is "secondary".
+    + r"|分の\d|次(?<=[123]次)(?<!\d\d次)",
     counters=match_cjk_words("つ, 個, 本, 枚, 種, 質量部, 重量部"),
     number_words=HAN_NUMBERS,
 )
