@@ -56,15 +56,15 @@ CLAIM_STYLES = {
     Language.KO: ClaimStyle(
         prefix="{reference}에 있어서,\n",
         suffix=", {subject}.",
-        dependent_subject=r"(?s).*(?:[,\n]|[는된한진인]\s)\s*([^,.\n]+)\.?$",
-        independent_subject=r"(?s).*(?:[,\n]|[는된한진인]\s)\s*([^,.\n]+)\.?$",
+        dependent_subject=r"(?s).*(?:[,\n]|[는된한진용]\s)\s*([^,.\n]+)\.?$",
+        independent_subject=r"(?s).*(?:[,\n]|[는된한진용]\s)\s*([^,.\n]+)\.?$",
         is_subject_last=True,
     ),
     Language.JA: ClaimStyle(
         prefix="",
         suffix="、{reference}に記載の{subject}。",
         dependent_subject=r"記載の([^、，。]+)。?$",
-        independent_subject=r"(?s).*(?:[、，\n]|備える|する|含む|備えた|なる)([^、，。\n]+)。?$",
+        independent_subject=r"(?s).*(?:[、，\n]|備える|する|含む|備えた|なる|用の)([^、，。\n]+)。?$",
         is_subject_last=True,
     ),
 }
