@@ -6,6 +6,7 @@ from functools import partial
 from typing import NamedTuple
 from uuid import UUID
 
+from wherein.core.clock import get_current_time
 from wherein.exports.filenames import build_filename
 from wherein.exports.schemas import ExportFormat, ExportPart
 from wherein.exports.titles import get_export_title
@@ -116,7 +117,9 @@ def render_export(source: ExportSource, file_format: ExportFormat, part: ExportP
     page_format = choose_page_format(source, part)
     disclaimer = EXPORT_LABELS[source.language].disclaimer
     if file_format is ExportFormat.DOCX:
-        content = render_word(elements, page_format, header=disclaimer)
+        content = render_word(
+            elements, page_format, header=disclaimer, created_at=get_current_time()
+        )
     else:
         content = f"{disclaimer}\n\n{render_text(elements, page_format)}\n".encode()
     title = source.content.title.text if isinstance(source.content, Draft) else source.project_title

@@ -29,6 +29,14 @@ def format_figure_label(number: int, language: Language) -> str:
     return localize_digits(OFFICE_HEADINGS[language].figure_label.format(number), language)
 
 
+def lay_out_field(heading: str, value: str, language: Language) -> list[Element]:
+    if not heading:
+        return [Element(ElementKind.TITLE, value)]
+    if OFFICE_HEADINGS[language].has_inline_fields:
+        return [Element(ElementKind.HEADING, heading + value)]
+    return [Element(ElementKind.HEADING, heading), Element(ElementKind.PARAGRAPH, value)]
+
+
 def is_labeled_in(term: Term, folded_text: str) -> bool:
     if term.numeral is None:
         return False
@@ -60,9 +68,7 @@ def lay_out_description(draft: Draft) -> Iterator[Element]:
     numbers = {paragraph.id: number for number, paragraph in enumerate(draft.paragraphs, start=1)}
     if headings.description:
         yield Element(ElementKind.DOCUMENT_HEADING, headings.description)
-    if headings.title:
-        yield Element(ElementKind.HEADING, headings.title)
-    yield Element(ElementKind.PARAGRAPH if headings.title else ElementKind.TITLE, draft.title.text)
+    yield from lay_out_field(headings.title, draft.title.text, language)
     for section in draft.sections:
         if section.kind is SectionKind.PROBLEM:
             yield Element(ElementKind.HEADING, headings.summary)
@@ -96,8 +102,8 @@ def lay_out_abstract(draft: Draft) -> Iterator[Element]:
         yield Element(ElementKind.HEADING, headings.abstract_text)
     yield Element(ElementKind.PARAGRAPH, draft.abstract.text)
     if headings.selected_figure and draft.figures:
-        yield Element(ElementKind.HEADING, headings.selected_figure)
-        yield Element(ElementKind.PARAGRAPH, format_figure_label(1, draft.language).strip("【】"))
+        first_figure = format_figure_label(1, draft.language).strip("【】")
+        yield from lay_out_field(headings.selected_figure, first_figure, draft.language)
 
 
 def lay_out_drawings(draft: Draft, images: Mapping[UUID, bytes]) -> Iterator[Element]:

@@ -22,6 +22,8 @@ class OfficeHeadings:
     selected_figure: str = ""
     drawings: str
     figure_label: str
+    # Whether the title and the selected figure share a line with their headings.
+    has_inline_fields: bool = False
 
 
 OFFICE_HEADINGS = {
@@ -50,6 +52,7 @@ OFFICE_HEADINGS = {
         selected_figure="【指定代表圖】",
         drawings="【發明圖式】",
         figure_label="【圖{}】",
+        has_inline_fields=True,
     ),
     Language.KO: OfficeHeadings(
         description="【발명의 설명】",
@@ -76,5 +79,6 @@ OFFICE_HEADINGS = {
         selected_figure="【選択図】",
         drawings="【書類名】図面",
         figure_label="【図{}】",
+        has_inline_fields=True,
     ),
 }

@@ -1,6 +1,7 @@
 """Renders elements as a Word file."""
 
 from collections.abc import Iterable
+from datetime import datetime
 from io import BytesIO
 
 from docx.document import Document
@@ -10,7 +11,7 @@ from docx.text.paragraph import Paragraph
 from wherein.patent.export.elements import Element, ElementKind
 from wherein.patent.export.page_formats import PageFormat
 from wherein.patent.export.word_styles import (
-    CLAIM_ELEMENT_STYLE_NAME,
+    INDENTED_STYLE_NAME,
     STYLE_NAMES,
     create_word_document,
 )
@@ -24,11 +25,11 @@ def add_text(document: Document, element: Element, page_format: PageFormat) -> N
         is_label_on_own_line=page_format.has_labels_on_own_line,
         separator="\t" if element.kind is ElementKind.LIST_ITEM else page_format.label_separator,
     )
-    if element.kind is not ElementKind.CLAIM:
+    if element.kind is ElementKind.LIST_ITEM or not element.label:
         document.add_paragraph("\n".join(lines), STYLE_NAMES[element.kind])
         return
     for index, line in enumerate(lines):
-        style_name = STYLE_NAMES[element.kind] if index == 0 else CLAIM_ELEMENT_STYLE_NAME
+        style_name = STYLE_NAMES[element.kind] if index == 0 else INDENTED_STYLE_NAME
         paragraph = document.add_paragraph(line, style_name)
         if index == 0 and len(lines) > 1:
             paragraph.paragraph_format.keep_with_next = True
@@ -65,8 +66,13 @@ def add_figure(
         add_picture(content, element.image, page_format)
 
 
-def render_word(elements: Iterable[Element], page_format: PageFormat, header: str) -> bytes:
+def render_word(
+    elements: Iterable[Element], page_format: PageFormat, header: str, created_at: datetime
+) -> bytes:
     document = create_word_document(page_format, header)
+    properties = document.core_properties
+    properties.author = properties.comments = ""
+    properties.created = properties.modified = created_at
     previous_kind = None
     for element in elements:
         if element.kind is ElementKind.DOCUMENT_HEADING and previous_kind is not None:

@@ -23,7 +23,8 @@ STYLE_NAMES = {
     ElementKind.LIST_ITEM: "Note Item",
     ElementKind.FIGURE: "Figure",
 }
-CLAIM_ELEMENT_STYLE_NAME = "Claim Element"
+# For the lines of a claim or a numbered paragraph that follow its label's line.
+INDENTED_STYLE_NAME = "Indented Line"
 HEADER_DISTANCE = Mm(8)
 HEADER_FONT_SIZE = Pt(8)
 HEADER_COLOR = RGBColor(0x59, 0x59, 0x59)
@@ -36,7 +37,7 @@ def reset_style(document: Document, name: str) -> ParagraphStyle:
         document.styles.add_style(name, WD_STYLE_TYPE.PARAGRAPH)
     style: ParagraphStyle = document.styles[name]
     for properties in style.element.xpath("w:rPr | w:pPr/w:spacing"):
-        style.element.remove(properties)
+        properties.getparent().remove(properties)
     style.base_style = document.styles["Normal"]
     return style
 
@@ -48,18 +49,21 @@ def configure_base_style(document: Document, page_format: PageFormat) -> None:
     style.paragraph_format.space_after = Pt(0)
     style.paragraph_format.line_spacing = 1
     style.paragraph_format.widow_control = True
-    # python-docx has no API for the East Asian font or the proofing language.
+    # python-docx has no API for the East Asian font, the proofing language or automatic spacing.
     properties = style.element.get_or_add_rPr()
     properties.rFonts.set(qn("w:eastAsia"), page_format.east_asian_font)
     script = "w:val" if page_format.locale.startswith("en") else "w:eastAsia"
     properties.append(OxmlElement("w:lang", {qn(script): page_format.locale}))
+    # Word would otherwise show 제1항 as "제 1 항".
+    for tag in ("w:autoSpaceDE", "w:autoSpaceDN"):
+        style.element.pPr.spacing.addprevious(OxmlElement(tag, {qn("w:val"): "0"}))
 
 
 def configure_content_styles(document: Document, page_format: PageFormat) -> None:
     styles = {kind: reset_style(document, name) for kind, name in STYLE_NAMES.items()}
-    claim_element = reset_style(document, CLAIM_ELEMENT_STYLE_NAME)
+    indented_line = reset_style(document, INDENTED_STYLE_NAME)
     em = page_format.font_size_pt
-    for style in [*styles.values(), claim_element]:
+    for style in [*styles.values(), indented_line]:
         style.paragraph_format.line_spacing = Pt(page_format.line_height_pt)
         # An exact line height would crop a figure to one line.
         style.paragraph_format.line_spacing_rule = WD_LINE_SPACING.AT_LEAST
@@ -70,10 +74,11 @@ def configure_content_styles(document: Document, page_format: PageFormat) -> Non
     styles[ElementKind.HEADING].paragraph_format.space_before = Pt(page_format.heading_gap_pt)
     styles[ElementKind.TITLE].paragraph_format.alignment = WD_ALIGN_PARAGRAPH.CENTER
     styles[ElementKind.TITLE].paragraph_format.space_after = Pt(em)
+    styles[ElementKind.PARAGRAPH].paragraph_format.tab_stops.add_tab_stop(Pt(4 * em))
     styles[ElementKind.FIGURE].paragraph_format.alignment = WD_ALIGN_PARAGRAPH.CENTER
     styles[ElementKind.LIST_ITEM].paragraph_format.left_indent = Pt(2 * em)
     styles[ElementKind.LIST_ITEM].paragraph_format.first_line_indent = Pt(-2 * em)
-    claim_element.paragraph_format.first_line_indent = Pt(page_format.indent_em * em)
+    indented_line.paragraph_format.first_line_indent = Pt(page_format.indent_em * em)
     document_heading = styles[ElementKind.DOCUMENT_HEADING]
     if page_format.has_bold_headings:
         document_heading.font.size = Pt(em + 3)
@@ -110,7 +115,6 @@ def add_page_numbers(document: Document) -> None:
 
 def create_word_document(page_format: PageFormat, header: str) -> Document:
     document = docx.Document()
-    document.core_properties.author = document.core_properties.comments = ""
     configure_base_style(document, page_format)
     configure_content_styles(document, page_format)
     configure_page(document.sections[0], page_format)

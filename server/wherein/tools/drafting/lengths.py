@@ -21,11 +21,12 @@ MAX_PART_WORDS = 540
 WORDS_PER_SUPPORTED_CLAIM = 50
 
 
-def count_disclosure_words(disclosure: str) -> int:
-    language = detect_language(disclosure)
+def estimate_word_count(text: str) -> int:
+    """Return the length that `text` would have in English."""
+    language = detect_language(text)
     if language is Language.EN:
-        return len(disclosure.split())
-    return round(count_characters(disclosure) / CHARACTERS_PER_WORD[language])
+        return len(text.split())
+    return round(count_characters(text) / CHARACTERS_PER_WORD[language])
 
 
 def compute_topic_limit(disclosure_word_count: int) -> int:

@@ -16,7 +16,7 @@ from wherein.tools.drafting.features import verify_feature
 from wherein.tools.drafting.lengths import (
     MAX_TOPIC_COUNT,
     compute_topic_limit,
-    count_disclosure_words,
+    estimate_word_count,
 )
 from wherein.tools.drafting.normalization import normalize_phrase
 from wherein.tools.drafting.replies import OUTLINE_PROMPT, OutlineReply, TermReply, TopicReply
@@ -117,7 +117,7 @@ async def write_outline(tool_input: DraftingInput, context: ToolContext) -> Outl
         },
         variables={
             "subject_limit": subject_limit,
-            "topic_limit": compute_topic_limit(count_disclosure_words(disclosure)),
+            "topic_limit": compute_topic_limit(estimate_word_count(disclosure)),
             "figure_count": len(images),
         },
         images=images,

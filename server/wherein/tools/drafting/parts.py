@@ -12,7 +12,7 @@ from wherein.patent.layout import SECTION_HEADINGS
 from wherein.tools.drafting.lengths import (
     WORDS_PER_SUPPORTED_CLAIM,
     compute_part_word_count,
-    count_disclosure_words,
+    estimate_word_count,
 )
 from wherein.tools.drafting.outline import Outline, Topic
 
@@ -79,7 +79,7 @@ def plan_parts(outline: Outline, claims: Sequence[Claim], language: Language) ->
         (PartRole.OPERATION, None),
         (PartRole.VARIATIONS, None),
     ]
-    part_words = compute_part_word_count(count_disclosure_words(outline.disclosure), len(roles))
+    part_words = compute_part_word_count(estimate_word_count(outline.disclosure), len(roles))
     parts = [
         Part(section, max(round(part_words * ratio), MIN_SECTION_WORDS))
         for section, ratio in SECTION_LENGTH_RATIOS.items()

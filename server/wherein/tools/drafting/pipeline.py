@@ -6,32 +6,16 @@ from itertools import count
 from wherein.patent.claim_parser import parse_draft_claims
 from wherein.patent.draft import Block, Draft, Figure, Section, SectionKind
 from wherein.patent.languages import Language
-from wherein.patent.layout import SECTION_HEADINGS, localize_digits
+from wherein.patent.layout import SECTION_HEADINGS
 from wherein.tools.concurrency import run_stage
-from wherein.tools.context import Progress, Sources, Stage, ToolContext
+from wherein.tools.context import Progress, Stage, ToolContext
 from wherein.tools.drafting.claims import write_claims
 from wherein.tools.drafting.features import link_features
+from wherein.tools.drafting.figures import build_drawing_paragraphs, list_figures
 from wherein.tools.drafting.outline import write_outline
 from wherein.tools.drafting.parts import Part, plan_parts
 from wherein.tools.drafting.schemas import DraftingInput, DraftingOutput
 from wherein.tools.drafting.writing import DraftWriter
-
-# For drawings that the model could not see. These state nothing about the content.
-NEUTRAL_CAPTIONS = {
-    Language.EN: "FIG. {} is a drawing of an embodiment.",
-    Language.ZH_HANS: "图{}为本发明实施例的附图。",
-    Language.ZH_HANT: "圖{}為本發明實施例之圖式。",
-    Language.KO: "도 {}의 도면은 본 발명의 일 실시예에 관한 것이다.",
-    Language.JA: "【図{}】実施形態に係る図である。",
-}
-
-
-def list_figures(sources: Sources) -> list[Figure]:
-    drawings = [attachment for attachment in sources.attachments if attachment.drawing]
-    return [
-        Figure(number=number, attachment_id=drawing.id)
-        for number, drawing in enumerate(drawings, start=1)
-    ]
 
 
 def assemble_sections(
@@ -43,11 +27,8 @@ def assemble_sections(
     texts_by_kind: dict[SectionKind, list[str]] = {kind: [] for kind in SECTION_HEADINGS[language]}
     for part, texts in zip(parts, part_texts, strict=True):
         texts_by_kind[part.section] += texts
-    if not texts_by_kind[SectionKind.DRAWINGS]:
-        texts_by_kind[SectionKind.DRAWINGS] = [
-            localize_digits(NEUTRAL_CAPTIONS[language].format(figure.number), language)
-            for figure in figures
-        ]
+    captions = texts_by_kind[SectionKind.DRAWINGS]
+    texts_by_kind[SectionKind.DRAWINGS] = build_drawing_paragraphs(figures, captions, language)
     numbers = count(1)
     sections = []
     for kind, texts in texts_by_kind.items():
