@@ -70,6 +70,12 @@ def test_reports_unsupplied_content_of_paragraph(code, expected):
     assert list_findings(code, draft) == [("p1", expected)]
 
 
+def test_unsupplied_lower_bound_is_reported():
+    draft = build_draft(paragraph="The arm turns by 10 to 90 degrees.")
+
+    assert list_findings("added_measurement", draft, "90°") == [("p1", "10 to 90 degrees")]
+
+
 def test_absent_disclosure_skips_addition_checks():
     skipped_checks = check_draft(build_draft(), None).skipped_checks
 
@@ -91,6 +97,8 @@ def test_absent_disclosure_skips_addition_checks():
         ("10,000 cycles", "1万回"),
         ("10000次", "10 000 cycles"),
         ("５０００回の回動", "5000回回転させた"),
+        ("turns the arm 12 through 90 degrees", "90°"),
+        ("3度", "具有一3度的錐角"),
         ("20 mm", "2cm"),
         ("2.5毫米", "2,5 mm"),
         ("2千克", "2 kg"),

@@ -155,6 +155,12 @@ def test_reads_title_between_disclaimer_and_description():
     assert parse_application(text, Language.EN).title.text == "Stable lamp"
 
 
+def test_reads_chinese_title_under_description_heading():
+    text = "说明书\n一种灯\n技术领域\n[0001] 本发明涉及灯。"
+
+    assert parse_application(text, Language.ZH_HANS).title.text == "一种灯"
+
+
 def test_reads_japanese_abstract_without_its_subheadings():
     text = "【要約】\n【課題】転倒を防ぐ。\n【解決手段】台座を備える。\n【選択図】図１"
 

@@ -65,9 +65,13 @@ def find_title(parts: list[Part]) -> str | None:
     if titles := list_texts(parts, PartKind.TITLE):
         return TITLE_END.split(titles[0], maxsplit=1)[0]
     for part, next_part in pairwise(parts):
-        if part.kind is None and next_part.kind in DESCRIPTION_KINDS:
+        if part.kind in (None, PartKind.DESCRIPTION) and next_part.kind in DESCRIPTION_KINDS:
             last_paragraph = PARAGRAPH_BREAK.split(part.text.strip())[-1].strip()
-            return last_paragraph if UNHEADED_TITLE.fullmatch(last_paragraph) else None
+            if UNHEADED_TITLE.fullmatch(last_paragraph):
+                return last_paragraph
+        # A Chinese title stands under the description's first heading, 说明书, but no later.
+        if part.kind in DESCRIPTION_KINDS:
+            break
     return None
 
 

@@ -100,7 +100,12 @@ def find_unsupplied_patent_numbers(text: str, source: str) -> list[Span]:
     ]
 
 
+def find_figure_numbers(text: str) -> dict[Span, int]:
+    numbers = find_listed_numbers(fold_width(text), FIGURE, NEXT_FIGURE)
+    return {span: int(number) for span, number in numbers.items()}
+
+
 def find_missing_figures(text: str, figure_count: int) -> list[Span]:
     """Return the citations in `text` of figures outside 1 to `figure_count`."""
-    numbers = find_listed_numbers(fold_width(text), FIGURE, NEXT_FIGURE)
-    return [span for span, number in numbers.items() if not 1 <= int(number) <= figure_count]
+    numbers = find_figure_numbers(text)
+    return [span for span, number in numbers.items() if not 1 <= number <= figure_count]

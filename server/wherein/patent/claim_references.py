@@ -16,7 +16,7 @@ from wherein.patent.units import UNIT
 MAX_PARENT_COUNT = 300
 NUMBER = r"\d{1,9}+(?!\d)"
 # OCR often reads "claim 1" as "claim I" or "claim l".
-MISREAD_ONE = r"(?<= )(?-i:[Il])(?=[\s,])"
+MISREAD_ONE = r"(?<=\s)(?-i:[Il])(?=[\s,])"
 
 
 class ReferenceKind(Enum):

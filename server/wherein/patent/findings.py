@@ -100,10 +100,6 @@ class Finding(Schema):
     params: dict[str, str | int]
 
 
-def count_utf16_units(text: str) -> int:
-    return len(text.encode("utf-16-le")) // 2
-
-
 # This cache and the next keep the time linear when one long block has many findings.
 @lru_cache(maxsize=16)
 def find_astral_indexes(text: str) -> list[int]:

@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 from wherein.patent.findings import Span
 from wherein.patent.lexicons import CONNECTOR_WORD, FIGURE_KEYWORD, LEXICONS
+from wherein.patent.lexicons.en import RANGE_INTRODUCERS
 from wherein.patent.patterns import fold_width
 from wherein.patent.units import UNIT, UNIT_OR_HOMOGRAPH, UNITS_BY_SPELLING
 
@@ -30,10 +31,14 @@ MAX_LABEL_PREFIX_LENGTH = 8
 NUMERAL_LETTERS = set("AJLhs")
 # "(12g)", or the kind code of "CN 123456789 A".
 NUMERAL_OR_SERIAL_NUMBER = re.compile(r"(?<=\()\d+[A-Za-z]\)|[\d,-]{7,} A")
+# "Turns the arm 12 through 90 degrees" has no range from 12.
+LEADING_NUMERAL = re.compile(r"\d{2,4} [a-z]{2,} ")
+PART_NAME_END = re.compile(rf"\b(?!{RANGE_INTRODUCERS})[a-z]++ \Z")
+MAX_WORD_LENGTH = 30
 UNIT_IN_PARENTHESES = re.compile(rf"[(\[] ?({UNIT}) ?[)\]]")
 NUMBER_WORD = "|".join(sorted(NUMBER_WORDS, key=len, reverse=True))
 SPELLED_NUMBER = re.compile(
-    rf"(?<![a-z])({NUMBER_WORD})(?:(?<=ty)[ -]({NUMBER_WORD}))?(?![a-z])", re.IGNORECASE
+    rf"(?<![a-z\d])({NUMBER_WORD})(?:(?<=ty)[ -]({NUMBER_WORD}))?(?![a-z\d])", re.IGNORECASE
 )
 # How users write measurements in notes: "2, 3 or 5 MM", "2,5 mm", "10 000 cycles", "12v".
 NUMBER_LIST = rf"{NUMBERS}(?:(?:[,、/] ?| (?=\d{{3}})){NUMBERS}){{0,8}}+"
@@ -83,12 +88,21 @@ def is_label(match: re.Match[str]) -> bool:
     )
 
 
+def skip_leading_numeral(match: re.Match[str]) -> int:
+    """Return where the measurement starts, after any reference numeral that `match` took in."""
+    text, start = match.string, match.start()
+    numeral = LEADING_NUMERAL.match(text, start, match.end("numbers"))
+    if numeral and PART_NAME_END.search(text, max(0, start - MAX_WORD_LENGTH), start):
+        return numeral.end()
+    return start
+
+
 def find_measurements(text: str) -> Iterator[Measurement]:
     for match in MEASUREMENT.finditer(fold_width(text)):
         if not is_label(match):
-            yield Measurement(
-                Span(*match.span()), parse_quantities(*match.group("numbers", "unit"))
-            )
+            start = skip_leading_numeral(match)
+            numbers = match.string[start : match.end("numbers")]
+            yield Measurement(Span(start, match.end()), parse_quantities(numbers, match["unit"]))
 
 
 def convert_spelled_number(match: re.Match[str]) -> str:

@@ -11,6 +11,7 @@ NOT_ABBREVIATION = "".join(
 # Text from a PDF may have a stray space before a decimal point: "0 .5".
 NOT_DECIMAL_POINT = r"(?!(?<=[\d\s]\.)\d)"
 NOT_INSIDE_WORD = r"(?![A-Za-z.,;:)])"
+# Matches the result of `fold_width`.
 SENTENCE_END = re.compile(rf"。|\.{NOT_DECIMAL_POINT}{NOT_INSIDE_WORD}(?i:{NOT_ABBREVIATION})")
 PARENTHETICAL = re.compile(r"\([^()]*+\)|\[[^\[\]]*+\]|「[^「」]*+」")
 MAX_NESTING_DEPTH = 3

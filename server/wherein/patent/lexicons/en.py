@@ -27,6 +27,10 @@ NUMBER_WORDS = {
 # "About" before anything but a quantity means "around": "rotates about an axis".
 QUANTITY = rf"[-+±$.]?\d|(?:half|equal|the\s++same|{'|'.join(NUMBER_WORDS)})\b(?!\s++(?:of|ax|end))"
 SPATIAL_ABOUT = rf"\babout\b(?!{SPACE}(?:{QUANTITY}))"
+# After any other word, a number is that word's reference numeral and starts no range.
+RANGE_INTRODUCERS = match_words("""a, an, the, of, from, between, by, at, for, within, to, through,
+    over, after, with, and, or, is, are, be, as, about, around, approximately, only, typically,
+    preferably, example, range, measures, weighs, takes, travels, lasts""")
 
 # Only the US has a rule on limiting words. Most of them limit only as a predicate: "the spring is
 # required" does, and "the required force" does not.
