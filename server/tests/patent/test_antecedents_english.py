@@ -79,6 +79,7 @@ def test_conventional_rewording_has_an_antecedent(introduction, reference):
         "the outer surface of the sleeve is smooth",
         "the boom and the sleeve share the same axis",
         "the sleeve is selected from the group consisting of steel and brass",
+        "the selected one of the boom and the sleeve turns",
         "the sleeve advances as the boom wears",
         "the boom is hollow, the sleeve bearing against the boom",
         "the boom and the sleeve form a beam",

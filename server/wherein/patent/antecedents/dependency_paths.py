@@ -6,6 +6,7 @@ from operator import and_
 
 from wherein.patent.antecedents.mentions import BackReference, ClaimMentions
 from wherein.patent.parsed_claim import ParsedClaim
+from wherein.patent.terms.key_index import Units
 
 
 def find_unresolved_references(
@@ -16,29 +17,34 @@ def find_unresolved_references(
     A claim inherits the intersection of its parents' keys. Key sets are bit masks, because copying
     a set for each of thousands of chained claims is too slow.
     """
-    required_keys = {
-        key for references, _ in mentions for reference in references for key in reference.keys
+    last_references = {
+        key: index
+        for index, claim_mentions in enumerate(mentions)
+        for reference in claim_mentions.references
+        for key in reference.keys
     }
-    bit_indexes = {key: index for index, key in enumerate(required_keys)}
+    bit_indexes: dict[Units, int] = {}
     masks_by_number: dict[int, int] = {}
     earlier_claims_mask = 0
-    for claim, (references, first_indexes) in zip(claims, mentions, strict=True):
+    for index, (claim, claim_mentions) in enumerate(zip(claims, mentions, strict=True)):
         # A missing, later or deleted parent has its own finding. Any earlier claim may be the one
         # that was meant, so it stands for all of them.
         parent_masks = [masks_by_number.get(n, earlier_claims_mask) for n in claim.parent_numbers]
         mask = reduce(and_, parent_masks) if parent_masks else 0
-        for reference in references:
+        for reference in claim_mentions.references:
             start = reference.span.start
-            if not any(
-                all(
-                    first_indexes.get(key, start) < start or mask >> bit_indexes[key] & 1
-                    for key in keys
-                )
-                for keys in reference.alternatives
-            ):
+            introduced_keys = {
+                key
+                for key in reference.keys
+                if claim_mentions.first_indexes.get(key, start) < start
+                or (key in bit_indexes and (mask >> bit_indexes[key]) & 1)
+            }
+            if not any(map(introduced_keys.issuperset, reference.alternatives)):
                 yield claim, reference
-        for key in required_keys.intersection(first_indexes):
-            mask |= 1 << bit_indexes[key]
+        for key in claim_mentions.first_indexes:
+            # Only a key that a later claim refers to needs a bit.
+            if last_references.get(key, index) > index:
+                mask |= 1 << bit_indexes.setdefault(key, len(bit_indexes))
         if not claim.is_deleted:
             masks_by_number[claim.number] = mask
         earlier_claims_mask |= mask

@@ -7,23 +7,17 @@ from itertools import combinations, pairwise
 
 import snowballstemmer
 
+from wherein.patent.antecedents.english_exemptions import is_exempt
 from wherein.patent.antecedents.mentions import BackReference, ClaimMentions
 from wherein.patent.findings import Span
 from wherein.patent.terms.english import MODIFIER_CLASSES, Phrase, find_claim_phrases, get_span
-from wherein.patent.terms.english_words import WORD_CACHE_SIZE, WORDS, Token, WordClass
+from wherein.patent.terms.english_words import WORD_CACHE_SIZE, WORDS, Token, WordClass, has_suffix
 from wherein.patent.terms.key_index import Units
 
 CONNECTOR = r",?\s+(?:(?:and/or|and|or|through)\s+)?"
 CONJUNCTION = re.compile(rf"{CONNECTOR}(?P<article>(?:the|said|an?)\s+)?")
 MAX_CONJUNCT_COUNT = 6
-# "the length and width of the arm"
-OWNER = re.compile(r"(?:(?:,|,?\s(?:and|or))\s(?:the\s)?\w+){0,2}\s(?:of|thereof|between)\b")
-# "the route of administration" is a new term, unlike "the lid of the box" or "the lid of claim 1".
-DEFINING_COMPLEMENT = re.compile(r"\sof\s(?!(?:the|said|an?|each|any|one|either|claims?)\b)[a-z]")
 ACTION_SUFFIX = re.compile(r"(?:ing|ion|ment|ance|ence|ity|ness|al|ison|ysis)$")
-ABSTRACT_SUFFIX = re.compile(r"(?:ing|(?<!por)(?<!ec)tion|lusion|ity|ness)$")
-CONCRETE_NOUNS = WORDS["gerund_nouns"] | WORDS["nouns"]
-INHERENT_MODIFIERS = WORDS["inherent_modifiers"] | WORDS["inherent_nouns"]
 # Snowball alone keeps "transmit" and "transmission" apart.
 STEM_LENGTH = 6
 VOWEL_SOUND = re.compile(r"(?i:(?!uni|us[ea]|ut|eu|one)[aeiou]|hour)|[FHLMNRSX][A-Z]{0,2}\b")
@@ -59,33 +53,6 @@ def find_shared_words(text: str, phrases: list[Phrase]) -> list[Token]:
         if shared_words := conjunct.likely_term[1:]:
             return shared_words
     return []
-
-
-def is_exempt(text: str, phrase: Phrase) -> bool:
-    """Return whether `phrase` takes "the" without referring back."""
-    *modifiers, head = term = phrase.likely_term
-    following = [*phrase.words, phrase.following][len(term)].text
-    if term[0].text.partition("-")[0] in WORDS["selecting_modifiers"]:
-        return True
-    if not modifiers and {head.lemma, f"{head.lemma}_{following}"} & WORDS["idioms"]:
-        return True
-    if not modifiers and DEFINING_COMPLEMENT.match(text, head.end):
-        return True
-    has_owner = OWNER.match(text, head.end) is not None
-    return (has_owner or head.lemma == "direction") and is_inherent_property(term)
-
-
-def is_inherent_property(term: list[Token]) -> bool:
-    *modifiers, head = term
-    if not modifiers and has_suffix(head, ABSTRACT_SUFFIX):
-        return True
-    return head.lemma in WORDS["inherent_nouns"] and all(
-        modifier.text in INHERENT_MODIFIERS for modifier in modifiers
-    )
-
-
-def has_suffix(noun: Token, suffix: re.Pattern[str]) -> bool:
-    return noun.lemma not in CONCRETE_NOUNS and suffix.search(noun.lemma) is not None
 
 
 def get_introduced_keys(phrase: Phrase, terms: list[list[Token]]) -> Iterator[Units]:

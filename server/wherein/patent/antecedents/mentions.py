@@ -15,8 +15,8 @@ class BackReference(NamedTuple):
     alternatives: Sequence[Sequence[Units]]
 
     @property
-    def keys(self) -> list[Units]:
-        return [key for keys in self.alternatives for key in keys]
+    def keys(self) -> set[Units]:
+        return {key for keys in self.alternatives for key in keys}
 
 
 class ClaimMentions(NamedTuple):

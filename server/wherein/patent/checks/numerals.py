@@ -8,7 +8,7 @@ from wherein.patent.findings import Finding, FindingCode, Span, create_finding
 from wherein.patent.languages import Language
 from wherein.patent.patterns import fold_width
 from wherein.patent.terms.key_index import Units
-from wherein.patent.terms.part_labels import PartName, find_part_labels
+from wherein.patent.terms.part_labels import PartName, find_description_labels
 
 # A second numeral that is used more often than this, relative to the first, labels a second part.
 MAX_TYPO_RATIO = 0.25
@@ -57,8 +57,9 @@ def check_numerals(paragraphs: list[Block], language: Language) -> list[Finding]
 
 def find_usages(paragraphs: list[Block], language: Language) -> list[Usage]:
     usages: dict[tuple[Units, str], Usage] = {}
-    for paragraph in paragraphs:
-        for name, numeral_spans in find_part_labels(paragraph.text, language):
+    texts = tuple(paragraph.text for paragraph in paragraphs)
+    for paragraph, labels in zip(paragraphs, find_description_labels(texts, language), strict=True):
+        for name, numeral_spans in labels:
             # "arms 102, 104" gives several parts one collective name.
             if len(numeral_spans) > 1:
                 continue

@@ -8,7 +8,7 @@ from wherein.patent.languages import Language
 from wherein.patent.parsed_claim import ParsedClaim
 from wherein.patent.terms.cjk_patterns import ORDINAL
 from wherein.patent.terms.claim_terms import ClaimTerm, find_claim_terms, split_units
-from wherein.patent.terms.english_words import WORDS
+from wherein.patent.terms.english_words import INHERENT_WORDS, WORDS
 from wherein.patent.terms.key_index import KeyIndex, Units
 
 
@@ -42,7 +42,7 @@ def get_required_keys(key: Units) -> set[Units]:
     if isinstance(key, str):
         return {part for part in re.split(f"({ORDINAL})", key) if part}
     # A description may say "5 mm wide" for "a width".
-    if key[-1] in WORDS["inherent_nouns"]:
+    if key[-1] in WORDS["inherent_properties"] or INHERENT_WORDS.issuperset(key):
         return set()
     words = tuple(word for word in key[:-1] if word not in WORDS["ordinals"])
     return {(*words[-1:], key[-1]), *((word,) for word in key)}

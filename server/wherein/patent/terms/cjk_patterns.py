@@ -92,12 +92,14 @@ def build_korean_pattern() -> str:
     )
     ending = f"(?:{particle}|{words['adnominal_endings']}|{words['verb_endings']})(?!{HANGUL})"
     function_word = f"{words['function_words']}{particle}?(?!{HANGUL})"
-    next_word = rf"\s(?:{function_word}|{marker}|{quantifier}|{ending})"
+    amount = r"[0-9]{1,6}(?:\.[0-9]|\s?(?:%|중량))"
+    next_word = rf"\s(?:{function_word}|{marker}|{quantifier}|{ending}|{amount})"
     punctuation = r"\s?(?:[^\w\s/-]|$)"
     boundary = f"들?(?:{ending}|{next_word}|{punctuation})"
     unit = rf"(?>{words['nouns']}|[\w\s/-])"
-    noun = rf"(?=\w)(?!{function_word}|{ending}){unit}{unit}{TERM_REPETITION}?(?={boundary})"
-    modified_noun = rf"{words['adnominal_endings']}\s(?!{marker}){noun}"
+    noun_start = rf"(?=\w)(?!{marker}|{function_word}|{ending})"
+    noun = f"{noun_start}{unit}{unit}{TERM_REPETITION}?(?={boundary})"
+    modified_noun = rf"{words['adnominal_endings']}\s{noun}"
     return (
         rf"(?:(?P<marker>{marker})의?\s?|(?<![\w)]))(?:{quantifier}){{0,3}}+"
         f"(?P<term>(?P<core>{noun})(?(marker)(?:{modified_noun})?))"

@@ -10,11 +10,11 @@ from wherein.patent.parsed_claim import ParsedClaim
 from wherein.patent.terms.claim_terms import ClaimTerm, find_claim_terms, split_units
 from wherein.patent.terms.key_index import KeyIndex, Units
 
-MAX_AVAILABLE_TERM_COUNT = 50
 MAX_PARAGRAPHS_PER_CLAIM = 6
-# Keeps the time linear when many claims share a term that many paragraphs mention.
-MAX_PARAGRAPHS_PER_TERM = 100
 SUFFICIENT_TERM_COUNT = 3
+# These keep the time linear in the numbers of claims and paragraphs.
+MAX_TERMS_PER_CLAIM = 100
+MAX_PARAGRAPHS_PER_TERM = 100
 
 
 class CrossReferences(NamedTuple):
@@ -42,8 +42,8 @@ def find_cross_references(
         inherited_keys = {term.key for term in inherited_terms}
         new_terms = [term for term in terms if term.key not in inherited_keys]
         elements = [term for term in new_terms if term.is_element]
-        available_terms = (elements + inherited_terms)[:MAX_AVAILABLE_TERM_COUNT]
-        terms_by_number[claim.number] = available_terms
+        terms_by_number[claim.number] = (new_terms + inherited_terms)[:MAX_TERMS_PER_CLAIM]
+        available_terms = [term for term in terms_by_number[claim.number] if term.is_element]
         indexes = select_paragraphs([paragraph_indexes[term.key] for term in elements or new_terms])
         cross_references.append(
             CrossReferences(available_terms, [paragraphs[index].id for index in indexes])

@@ -17,6 +17,10 @@ FUNCTION_WORDS = (
     | WORDS["auxiliaries"]
     | WORDS["other_function_words"]
 )
+INHERENT_WORDS = (
+    WORDS["inherent_modifiers"] | WORDS["inherent_parts"] | WORDS["inherent_properties"]
+)
+CONCRETE_NOUNS = WORDS["gerund_nouns"] | WORDS["nouns"]
 SINGULAR_BY_PLURAL = {
     plural: singular for singular, plural in (p.split(":") for p in WORDS["irregular_plurals"])
 }
@@ -89,6 +93,11 @@ def classify_word(word: str) -> WordClass:
     if PLURAL.search(word):
         return WordClass.PLURAL
     return WordClass.NOUN
+
+
+def has_suffix(noun: Token, suffix: re.Pattern[str]) -> bool:
+    """Return whether `noun` is derived with `suffix`: "mixing" is, and "spring" is not."""
+    return noun.lemma not in CONCRETE_NOUNS and suffix.search(noun.lemma) is not None
 
 
 def tokenize_text(text: str) -> list[Token]:

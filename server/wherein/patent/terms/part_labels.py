@@ -21,6 +21,11 @@ MAX_CJK_NAME_LENGTH = 20
 CJK_HEAD_LENGTH = 2
 YEAR = r"(?:19[5-9]|20[1-3])[0-9]"
 NUMERAL = re.compile(rf"(?!{YEAR})[1-9][0-9]{{0,3}}+[a-fA-F]?+['′]?+")
+THOUSANDS_GROUP = "(?<![0-9]{3}),[0-9]{3}"
+SERIAL_SUFFIX = r"-(?![0-9]{2,4}\b)[0-9]"
+REST_OF_NUMBER = f"[0-9A-Za-z×]|[./][0-9]|{THOUSANDS_GROUP}|{SERIAL_SUFFIX}"
+# In a legend such as "10: arm 20: sleeve", the name follows its numeral.
+LEGEND_COLON = r"\s?:"
 NUMBER_AND_WORD = re.compile("[0-9]{1,2} (?P<word>[a-z]+)")
 NAME_DELIMITER_CLASSES = (WordClass.BOUNDARY, WordClass.QUANTIFIER, WordClass.VERB)
 HEAD_CLASSES = (WordClass.NOUN, WordClass.PLURAL, WordClass.GERUND, WordClass.ABBREVIATION)
@@ -44,6 +49,12 @@ class PartLabel(NamedTuple):
     numeral_spans: list[Span]  # "arms 102, 104" has two.
 
 
+# The numeral check and the analysis read the same paragraphs in turn.
+@lru_cache(maxsize=2)
+def find_description_labels(texts: tuple[str, ...], language: Language) -> list[list[PartLabel]]:
+    return [list(find_part_labels(text, language)) for text in texts]
+
+
 def find_part_labels(text: str, language: Language) -> Iterator[PartLabel]:
     text = fold_width(text)
     for match in compile_numeral_list(language).finditer(text):
@@ -59,10 +70,8 @@ def find_part_labels(text: str, language: Language) -> Iterator[PartLabel]:
 def compile_numeral_list(language: Language) -> re.Pattern[str]:
     words = WORD_PATTERNS[language]
     separator = rf"\s?(?:,\s?)?(?:{words['conjunctions']}|{words['range_words']}|,)\s?"
-    # Also "20: sleeve" in a list of numerals, where the name follows.
-    rest_of_number = r"[0-9A-Za-z×]|[./][0-9]|(?<![0-9]{3}),[0-9]{3}|-(?![0-9]{2,4}\b)[0-9]|\s?:"
     unit = rf"[ -]?(?:{UNIT}|{LEXICONS[language].counters})"
-    numeral = rf"{NUMERAL.pattern}(?!{rest_of_number}|{unit})"
+    numeral = rf"{NUMERAL.pattern}(?!{REST_OF_NUMBER}|{LEGEND_COLON}|{unit})"
     # "2 to 5 mm", but not "the pin 112, 5 mm long".
     rest_of_range = rf"\s?(?![,、]){separator}[0-9.]{{1,8}}{unit}"
     return re.compile(
@@ -116,13 +125,11 @@ def find_cjk_name(text: str, numeral_index: int, language: Language) -> PartName
 def parse_cjk_name(context: str, language: Language) -> PartName | None:
     """Return the name with which `context` ends, if any."""
     phrases = cjk.find_phrases(context, language)
-    if (
-        not phrases
-        or phrases[-1].term_span.end < len(context)
-        or is_numbered_item(context, language)
-    ):
+    if not phrases or phrases[-1].term_span.end < len(context):
         return None
     key = phrases[-1].key
+    if key.isdigit() or is_numbered_item(context, language):
+        return None
     ordinal = re.search(ORDINAL, key)
     return PartName(
         span=phrases[-1].term_span,
