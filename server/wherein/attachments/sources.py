@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
 from wherein.core.errors import ApiError, NotFoundError
-from wherein.integrations.file_storage import FileStorage
 from wherein.integrations.language_model import InputImage
 from wherein.models.attachments import Attachment, AttachmentStatus
 from wherein.tools.context import SourceAttachment
@@ -31,7 +30,7 @@ def build_source_attachment(attachment: Attachment) -> SourceAttachment:
 
 
 async def load_source_attachments(
-    session: AsyncSession, file_storage: FileStorage, project_id: UUID, attachment_ids: list[UUID]
+    session: AsyncSession, project_id: UUID, attachment_ids: list[UUID]
 ) -> list[SourceAttachment]:
     sources = []
     for attachment_id in dict.fromkeys(attachment_ids):

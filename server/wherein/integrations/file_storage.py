@@ -29,9 +29,6 @@ class FileStorage:
     async def save_file(self, key: str, content: bytes) -> None:
         await asyncio.to_thread(write_durably, self.get_path(key), content)
 
-    async def read_file(self, key: str) -> bytes:
-        return await asyncio.to_thread(self.get_path(key).read_bytes)
-
     async def delete_files(self, keys: Iterable[str]) -> None:
         for key in keys:
             await asyncio.to_thread(self.get_path(key).unlink, missing_ok=True)

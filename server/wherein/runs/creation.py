@@ -45,12 +45,8 @@ async def is_repeated_request(session: AsyncSession, user_id: UUID, request: Run
     return True
 
 
-async def load_sources(
-    session: AsyncSession, context: AppContext, user_id: UUID, request: RunRequest
-) -> Sources:
-    attachments = await load_source_attachments(
-        session, context.services.file_storage, request.project_id, request.attachment_ids
-    )
+async def load_sources(session: AsyncSession, user_id: UUID, request: RunRequest) -> Sources:
+    attachments = await load_source_attachments(session, request.project_id, request.attachment_ids)
     if isinstance(request.input, MockExamInput) and request.input.draft_run_id:
         prior_draft = await load_source_draft(session, user_id, request.input.draft_run_id)
         return Sources(attachments, prior_draft)
@@ -93,7 +89,7 @@ async def create_run(
     if await is_repeated_request(session, user_id, request):
         return None
     await require_project(session, user_id, request.project_id)
-    sources = await load_sources(session, context, user_id, request)
+    sources = await load_sources(session, user_id, request)
     await asyncio.to_thread(validate_tool_input, request.input, sources, request.output_language)
     cost = compute_cost(request.input, sources)
     if cost != request.expected_cost:

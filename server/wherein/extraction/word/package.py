@@ -11,7 +11,8 @@ from lxml import etree
 
 Element = etree._Element
 
-PARSER = etree.XMLParser(resolve_entities="internal", remove_comments=True, remove_pis=True)
+# lxml resolves no external entity by default.
+PARSER = etree.XMLParser(remove_comments=True, remove_pis=True)
 
 
 def get_local_name(element: Element) -> str:

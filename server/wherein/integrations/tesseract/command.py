@@ -6,11 +6,25 @@ from dataclasses import dataclass
 from enum import IntEnum
 from io import BytesIO
 from itertools import groupby
+from operator import itemgetter
+from statistics import fmean
 
 from PIL.Image import Image
 
+from wherein.integrations.tesseract.ink import Box
+
 PROGRAM_NAME = "tesseract"
 TSV_COLUMN_COUNT = 12
+LINE_ID_COLUMNS = ("block_num", "par_num", "line_num")
+RECOGNITION_VARIABLES = (
+    # The default puts a space between all CJK characters.
+    "preserve_interword_spaces=1",
+    # Light text is inverted beforehand, which saves a second pass over every doubtful line.
+    "tessedit_do_invert=0",
+    # The noise filters take the dots of Han characters for specks and drop whole lines.
+    "textord_noise_rejrows=0",
+    "textord_noise_rejwords=0",
+)
 
 
 class Segmentation(IntEnum):
@@ -31,29 +45,11 @@ class Orientation:
 
 
 @dataclass(frozen=True)
-class Word:
-    text: str
-    confidence: float
-    left: int
-    top: int
-    right: int
-    bottom: int
-
-
-@dataclass(frozen=True)
 class Line:
     text: str
-    paragraph_id: tuple[str, str]
-    words: list[Word]
-
-    @property
-    def width(self) -> int:
-        return max(word.right for word in self.words) - min(word.left for word in self.words)
-
-    @property
-    def confidence(self) -> float:
-        total = sum(word.confidence * len(word.text) for word in self.words)
-        return total / sum(len(word.text) for word in self.words)
+    # From 0 to 100.
+    confidence: float
+    box: Box
 
 
 def run_tesseract(image: Image, *arguments: str) -> str:
@@ -95,10 +91,13 @@ def detect_orientation(image: Image) -> Orientation | None:
     )
 
 
-def parse_word(row: dict[str, str]) -> Word:
-    left, top = int(row["left"]), int(row["top"])
-    right, bottom = left + int(row["width"]), top + int(row["height"])
-    return Word(row["text"].strip(), float(row["conf"]), left, top, right, bottom)
+def build_line(text: str, rows: list[dict[str, str]]) -> Line:
+    """`rows` are the line's own TSV row, then one for each of its words."""
+    left, top, width, height = map(int, itemgetter("left", "top", "width", "height")(rows[0]))
+    confidence = fmean(
+        [float(row["conf"]) for row in rows], weights=[len(row["text"].strip()) for row in rows]
+    )
+    return Line(text, confidence, (left, top, left + width, top + height))
 
 
 def parse_lines(output: str) -> list[Line]:
@@ -106,15 +105,14 @@ def parse_lines(output: str) -> list[Line]:
     records = [line.split("\t") for line in output.split("\n") if line.strip()]
     texts = [" ".join(record[0].split()) for record in records if len(record) == 1]
     header, *values = [record for record in records if len(record) == TSV_COLUMN_COUNT]
-    rows = [dict(zip(header, record, strict=True)) for record in values if record[-1].strip()]
-    groups = groupby(rows, key=lambda row: ((row["block_num"], row["par_num"]), row["line_num"]))
-    return [
-        Line(text, paragraph_id, [parse_word(row) for row in line_rows])
-        for text, ((paragraph_id, _), line_rows) in zip(texts, groups, strict=True)
-    ]
+    rows = [dict(zip(header, record, strict=True)) for record in values]
+    groups = [list(group) for _, group in groupby(rows, itemgetter(*LINE_ID_COLUMNS))]
+    groups = [group for group in groups if any(row["text"].strip() for row in group)]
+    return [build_line(text, group) for text, group in zip(texts, groups, strict=True)]
 
 
 def recognize_lines(image: Image, models: str, segmentation: Segmentation) -> list[Line]:
     options = ["-l", models, "--psm", str(segmentation)]
-    variables = ["-c", "preserve_interword_spaces=1", "-c", "tessedit_do_invert=0"]
-    return parse_lines(run_tesseract(image, *options, *variables, "txt", "tsv"))
+    for variable in RECOGNITION_VARIABLES:
+        options += ["-c", variable]
+    return parse_lines(run_tesseract(image, *options, "txt", "tsv"))

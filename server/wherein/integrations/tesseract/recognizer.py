@@ -1,28 +1,79 @@
+import re
+
 from PIL.Image import Image
 
+from wherein.extraction.reflow import measure_width
 from wherein.integrations.tesseract.command import (
+    Line,
     Segmentation,
     list_installed_models,
     recognize_lines,
 )
+from wherein.integrations.tesseract.detection import MODELS, detect_page
+from wherein.integrations.tesseract.ink import measure_ink_share, split_columns
+from wherein.integrations.tesseract.preprocessing import prepare_page
 from wherein.integrations.text_recognizer import RecognizedPage
 from wherein.patent.languages import Language
 
-MODELS = {
-    Language.EN: "eng",
-    Language.ZH_HANS: "chi_sim",
-    Language.ZH_HANT: "chi_tra",
-    Language.KO: "kor",
-    Language.JA: "jpn",
-}
+# Below this, a "line" is a figure, a stamp or a texture that Tesseract read as text.
+MIN_LINE_CONFIDENCE = 45
+# A page is text when it has this much prose, in Latin character widths, or almost no other ink.
+MIN_PROSE_WIDTH = 500
+MIN_PROSE_LINE_WIDTH = 35
+MIN_TEXT_INK_SHARE = 0.8
+
+MIN_LABEL_CONFIDENCE = 80
+# Hatching and leader lines are read confidently as "|", "I", "一" or "0".
+LABEL_CONTENT = re.compile(r"[A-Za-z]{3}|\d{2}|[^\W\x00-\x7f一二三ー]{2}")
 
 
 def list_missing_models() -> list[str]:
     return sorted({"osd", *MODELS.values()} - set(list_installed_models()))
 
 
+def choose_models(language: Language, hint: Language) -> str:
+    # The Korean model cannot read Latin words, and a mostly English page may be bilingual.
+    second_language = {Language.KO: Language.EN, Language.EN: hint}.get(language, language)
+    return "+".join(dict.fromkeys([MODELS[language], MODELS[second_language]]))
+
+
+def read_text_lines(page: Image, language: Language, models: str) -> list[Line]:
+    if language is Language.EN:
+        lines = recognize_lines(page, models, Segmentation.AUTOMATIC)
+    else:
+        # Automatic segmentation mistakes a grid of CJK characters for vertical text.
+        lines = [
+            line
+            for column in split_columns(page)
+            for line in recognize_lines(column, models, Segmentation.SINGLE_BLOCK)
+        ]
+    return [line for line in lines if line.confidence >= MIN_LINE_CONFIDENCE]
+
+
+def read_labels(page: Image, models: str) -> list[Line]:
+    return [
+        line
+        for line in recognize_lines(page, models, Segmentation.SPARSE)
+        if line.confidence >= MIN_LABEL_CONFIDENCE and LABEL_CONTENT.search(line.text)
+    ]
+
+
+def is_text_page(page: Image, lines: list[Line]) -> bool:
+    lines = [line for line in lines if LABEL_CONTENT.search(line.text)]
+    widths = [measure_width(line.text) for line in lines]
+    if sum(width for width in widths if width >= MIN_PROSE_LINE_WIDTH) >= MIN_PROSE_WIDTH:
+        return True
+    return measure_ink_share(page, [line.box for line in lines]) >= MIN_TEXT_INK_SHARE
+
+
 class TesseractRecognizer:
     def recognize_page(self, image: Image, language: Language) -> RecognizedPage:
-        lines = recognize_lines(image, MODELS[language], Segmentation.AUTOMATIC)
-        text = "\n".join(line.text for line in lines if line.confidence > 70)
-        return RecognizedPage(text, is_drawing=len(text) < 200)
+        page = prepare_page(image)
+        detection = detect_page(page, language)
+        page = page.rotate(detection.rotation, expand=True)
+        models = choose_models(detection.language, language)
+        lines = read_text_lines(page, detection.language, models)
+        is_drawing = not is_text_page(page, lines)
+        if is_drawing:
+            lines = read_labels(page, models)
+        return RecognizedPage("\n".join(line.text for line in lines), is_drawing)

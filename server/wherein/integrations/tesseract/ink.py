@@ -1,0 +1,81 @@
+"""Measures where the ink of a page is, which reveals its lines, columns and figures."""
+
+import re
+
+from PIL import Image, ImageDraw, ImageOps
+
+Box = tuple[int, int, int, int]
+
+MIN_INK_CONTRAST = 60
+SAMPLE_SIZE = (1400, 360)
+MAX_LINE_HEIGHT = 150
+# With fewer lines, the gap after a full stop can look like a gutter.
+MIN_COLUMN_LINE_COUNT = 8
+# Profiles are bytes, so a regular expression finds their runs of inked or blank positions.
+INKED_RUN = re.compile(rb"[^\x00]+")
+GUTTER = re.compile(rb"[\x00\x01]{40,}")
+
+
+def create_ink_mask(page: Image.Image) -> Image.Image:
+    return page.point(lambda value: 255 if value < 255 - MIN_INK_CONTRAST else 0)
+
+
+def compute_row_profile(ink_mask: Image.Image) -> bytes:
+    """Return the share of ink in each row, from 0 to 255."""
+    return ink_mask.resize((1, ink_mask.height), Image.Resampling.BOX).tobytes()
+
+
+def compute_column_profile(ink_mask: Image.Image) -> bytes:
+    return ink_mask.resize((ink_mask.width, 1), Image.Resampling.BOX).tobytes()
+
+
+def find_densest_range(profile: bytes, length: int) -> tuple[int, int]:
+    starts = range(0, max(1, len(profile) - length), 10)
+    start = max(starts, key=lambda start: sum(profile[start : start + length]))
+    return start, min(start + length, len(profile))
+
+
+def crop_sample(page: Image.Image) -> Image.Image:
+    """Return the few lines with the most ink, on which models can be compared cheaply."""
+    width, height = SAMPLE_SIZE
+    top, bottom = find_densest_range(compute_row_profile(create_ink_mask(page)), height)
+    band = page.crop((0, top, page.width, bottom))
+    left, right = find_densest_range(compute_column_profile(create_ink_mask(band)), width)
+    return ImageOps.expand(band.crop((left, 0, right, band.height)), border=20, fill=255)
+
+
+def list_line_heights(image: Image.Image) -> list[int]:
+    return [len(run) for run in INKED_RUN.findall(compute_row_profile(create_ink_mask(image)))]
+
+
+def has_horizontal_lines(sample: Image.Image) -> bool:
+    return 0 < max(list_line_heights(sample), default=0) <= MAX_LINE_HEIGHT
+
+
+def erase_box(page: Image.Image, box: Box) -> Image.Image:
+    result = page.copy()
+    result.paste(255, box)
+    return result
+
+
+def split_columns(page: Image.Image) -> list[Image.Image]:
+    """Return a copy of the page for each of its one or two columns, with the other erased."""
+    for gutter in GUTTER.finditer(compute_column_profile(create_ink_mask(page))):
+        center = sum(gutter.span()) // 2
+        if not 0.4 * page.width < center < 0.6 * page.width:
+            continue
+        left = erase_box(page, (center, 0, page.width, page.height))
+        right = erase_box(page, (0, 0, center, page.height))
+        if all(len(list_line_heights(side)) >= MIN_COLUMN_LINE_COUNT for side in (left, right)):
+            return [left, right]
+    return [page]
+
+
+def measure_ink_share(page: Image.Image, boxes: list[Box]) -> float:
+    """Return the share of the page's ink that lies inside `boxes`."""
+    ink_mask = create_ink_mask(page)
+    total_count = ink_mask.histogram()[255]
+    canvas = ImageDraw.Draw(ink_mask)
+    for box in boxes:
+        canvas.rectangle(box, fill=0)
+    return 1 - ink_mask.histogram()[255] / total_count if total_count else 0

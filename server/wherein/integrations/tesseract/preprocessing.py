@@ -1,0 +1,101 @@
+"""Makes a photographed page resemble the evenly lit, straight scan that Tesseract needs."""
+
+import math
+from itertools import pairwise
+
+from PIL import Image, ImageChops, ImageDraw, ImageFilter, ImageMath, ImageOps, ImageStat
+
+from wherein.integrations.tesseract.ink import (
+    MIN_INK_CONTRAST,
+    compute_column_profile,
+    compute_row_profile,
+    create_ink_mask,
+)
+
+# About an A4 page at 150 and at 300 dpi.
+MIN_PIXEL_COUNT = 2_000_000
+MAX_PIXEL_COUNT = 10_000_000
+MAX_ENLARGEMENT = 1.5
+TESSERACT_MAX_SIDE = 30_000
+# Shrinking by this factor blends the text into the paper around it.
+BACKGROUND_REDUCTION = 16
+MIN_EDGE_CONTRAST = 25
+MIN_SHEET_SHARE = 0.35
+MAX_DESK_BRIGHTNESS = 0.7
+SKEW_ANGLES = [step / 2 for step in range(-24, 25)]
+MIN_DESKEW_GAIN = 1.3
+
+
+def scale_page(page: Image.Image) -> Image.Image:
+    pixel_count = page.width * page.height
+    target_count = min(max(pixel_count, MIN_PIXEL_COUNT), MAX_PIXEL_COUNT)
+    factor = math.sqrt(target_count / pixel_count)
+    factor = min(factor, MAX_ENLARGEMENT, TESSERACT_MAX_SIDE / max(page.size))
+    return page.resize((math.ceil(page.width * factor), math.ceil(page.height * factor)))
+
+
+def has_light_text(page: Image.Image) -> bool:
+    background = page.reduce(BACKGROUND_REDUCTION).filter(ImageFilter.MedianFilter(5))
+    background = background.resize(page.size, Image.Resampling.BILINEAR)
+    lighter_count = sum(ImageChops.subtract(page, background).histogram()[MIN_INK_CONTRAST:])
+    darker_count = sum(ImageChops.subtract(background, page).histogram()[MIN_INK_CONTRAST:])
+    return lighter_count > 2 * darker_count
+
+
+def estimate_paper(page: Image.Image) -> Image.Image:
+    """Return a small copy of the page without its ink."""
+    paper = page.reduce(BACKGROUND_REDUCTION)
+    return paper.filter(ImageFilter.MaxFilter(7)).filter(ImageFilter.MinFilter(7))
+
+
+def find_desk_mask(paper: Image.Image) -> Image.Image | None:
+    """Return the darker area around a photographed sheet. Its texture would be read as text."""
+    contrast = ImageChops.subtract(paper, paper.filter(ImageFilter.MinFilter(5)))
+    regions = contrast.point(lambda value: 255 if value >= MIN_EDGE_CONTRAST else 0)
+    ImageDraw.floodfill(regions, (paper.width // 2, paper.height // 2), 128)
+    # Filling again from outside makes the figures that the sheet encloses part of it.
+    regions = ImageOps.expand(regions.point(lambda value: 128 if value == 128 else 0), border=1)
+    ImageDraw.floodfill(regions, (0, 0), 255)
+    desk_mask = ImageOps.crop(regions, border=1).point(lambda value: 255 if value == 255 else 0)
+    desk = ImageStat.Stat(paper, desk_mask)
+    sheet = ImageStat.Stat(paper, ImageOps.invert(desk_mask))
+    if desk.count[0] == 0 or sheet.count[0] < MIN_SHEET_SHARE * paper.width * paper.height:
+        return None
+    return desk_mask if desk.mean[0] < MAX_DESK_BRIGHTNESS * sheet.mean[0] else None
+
+
+def remove_shadows(page: Image.Image, paper: Image.Image) -> Image.Image:
+    """Divide each pixel by the brightness of the paper around it."""
+    quotient: Image.Image = ImageMath.lambda_eval(
+        # The offset keeps noise in dark areas from being amplified into specks.
+        lambda images: (images["page"] + 32) * 255 / (images["paper"] + 32),
+        page=page,
+        paper=paper.resize(page.size, Image.Resampling.BILINEAR),
+    )
+    return quotient.convert("L")
+
+
+def remove_skew(page: Image.Image) -> Image.Image:
+    """Rotate to the angle at which lines of text, upright or sideways, have the sharpest edges."""
+    ink_mask = create_ink_mask(page).reduce(4)
+
+    def measure_sharpness(angle: float) -> int:
+        rotated = ink_mask.rotate(angle)
+        profiles = (compute_row_profile(rotated), compute_column_profile(rotated))
+        return max(sum((a - b) ** 2 for a, b in pairwise(profile)) for profile in profiles)
+
+    angle = max(SKEW_ANGLES, key=measure_sharpness)
+    if measure_sharpness(angle) <= MIN_DESKEW_GAIN * measure_sharpness(0):
+        return page
+    return page.rotate(angle, Image.Resampling.BICUBIC, expand=True, fillcolor=255)
+
+
+def prepare_page(image: Image.Image) -> Image.Image:
+    page = scale_page(image)
+    if has_light_text(page):
+        page = ImageOps.invert(page)
+    paper = estimate_paper(page)
+    page = remove_shadows(page, paper)
+    if desk_mask := find_desk_mask(paper):
+        page.paste(255, mask=desk_mask.resize(page.size, Image.Resampling.NEAREST))
+    return remove_skew(page)
