@@ -36,8 +36,13 @@ async def require_postgresql(database_url: str) -> None:
 async def serve_api(settings: DevSettings, host: str, port: int) -> None:
     app = create_dev_app(settings, create_dev_services(settings))
     await seed_demo_account(app.state.context)
+    print(f"The API listens on port {port}.")
     print(f"Sign in as {DEMO_EMAIL} or with any address; the code is printed here.", flush=True)
-    await uvicorn.Server(uvicorn.Config(app, host=host, port=port, log_config=None)).serve()
+    # A run that the short shutdown timeout interrupts is refunded after the next start.
+    config = uvicorn.Config(
+        app, host=host, port=port, log_config=None, log_level="warning", timeout_graceful_shutdown=1
+    )
+    await uvicorn.Server(config).serve()
 
 
 async def run_dev_server(host: str, port: int, is_temporary: bool) -> None:

@@ -7,6 +7,7 @@ from pydantic import AwareDatetime, Field
 
 from dev.language_model import FakeLanguageModel, FakeModelMode
 from dev.mailer import ConsoleMailer
+from dev.samples.invention import SAMPLE_DESCRIPTIONS, SAMPLE_FIELDS_OF_ART, SAMPLE_TITLE
 from wherein.accounts.schemas import EmailAddress
 from wherein.context import Context, Session
 from wherein.core.clock import get_current_time
@@ -14,6 +15,15 @@ from wherein.core.errors import ApiError
 from wherein.core.schema import InputSchema, Schema
 from wherein.credits.adjustments import grant_adjustment
 from wherein.jobs import run_jobs
+from wherein.patent.languages import Language
+
+SAMPLE_TITLES = {
+    Language.EN: SAMPLE_TITLE,
+    Language.ZH_HANS: "可折叠无人机机臂",
+    Language.ZH_HANT: "可摺疊無人機機臂",
+    Language.KO: "접이식 드론 암",
+    Language.JA: "折り畳み式ドローンアーム",
+}
 
 
 async def require_loopback_client(request: Request) -> None:
@@ -26,6 +36,12 @@ router = APIRouter(prefix="/dev", dependencies=[Depends(require_loopback_client)
 
 class SentCode(Schema):
     code: str
+
+
+class SampleInvention(Schema):
+    title: str
+    description: str
+    field_of_art: str
 
 
 class CreditGrant(InputSchema):
@@ -44,6 +60,15 @@ async def get_sign_in_code(email: EmailAddress, context: Context) -> SentCode:
     if not isinstance(mailer, ConsoleMailer) or email not in mailer.codes_by_address:
         raise ApiError(404, "not_found", "no code was sent to that address")
     return SentCode(code=mailer.codes_by_address[email])
+
+
+@router.get("/sample-invention")
+async def get_sample_invention(language: Language) -> SampleInvention:
+    return SampleInvention(
+        title=SAMPLE_TITLES[language],
+        description=SAMPLE_DESCRIPTIONS[language],
+        field_of_art=SAMPLE_FIELDS_OF_ART[language],
+    )
 
 
 @router.post("/credits", status_code=204)

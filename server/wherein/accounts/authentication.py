@@ -33,21 +33,25 @@ class UnauthorizedError(ApiError):
         self.headers = {"WWW-Authenticate": "Bearer"}
 
 
+def get_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def issue_token(session: AsyncSession, settings: Settings, user: User) -> str:
     expires_at = get_current_time() + SESSION_LIFETIME
     user_session = UserSession(id=uuid4(), user_id=user.id, expires_at=expires_at)
     session.add(user_session)
     claims = {"sub": str(user.id), "sid": str(user_session.id), "exp": expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, get_signing_key(settings), ALGORITHM)
 
 
 async def get_user_session_id(context: Context, credentials: BearerCredentials) -> UUID:
     if credentials is None:
         raise UnauthorizedError
-    secret_key = context.settings.secret_key.get_secret_value()
+    key = get_signing_key(context.settings)
     try:
         claims = jwt.decode(
-            credentials.credentials, secret_key, [ALGORITHM], options={"require": ["exp", "sid"]}
+            credentials.credentials, key, [ALGORITHM], options={"require": ["exp", "sid"]}
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError from None

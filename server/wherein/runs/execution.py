@@ -71,19 +71,21 @@ async def produce_output(context: AppContext, task: RunTask) -> None:
         await complete_run(session, task.user_id, task.run_id, output, document)
 
 
+async def refund_run(context: AppContext, task: RunTask, code: FailureCode) -> None:
+    """If this fails too, `refund_overdue_runs` refunds the run after its deadline."""
+    async with context.create_session() as session:
+        await fail_run(session, task.user_id, task.run_id, code)
+
+
 async def execute_run(context: AppContext, task: RunTask) -> None:
     try:
         await produce_output(context, task)
-        return
     except TimeoutError:
         logger.warning("Run %s reached its deadline", task.run_id)
-        code = FailureCode.TIMEOUT
+        await refund_run(context, task, FailureCode.TIMEOUT)
     except ToolError as error:
         logger.warning("Run %s failed with %s: %s", task.run_id, error.code, error)
-        code = error.code
+        await refund_run(context, task, error.code)
     except Exception:
         logger.exception("Run %s failed unexpectedly", task.run_id)
-        code = FailureCode.INTERNAL_ERROR
-    # If this also fails, `refund_overdue_runs` refunds the run after its deadline.
-    async with context.create_session() as session:
-        await fail_run(session, task.user_id, task.run_id, code)
+        await refund_run(context, task, FailureCode.INTERNAL_ERROR)

@@ -1,0 +1,1 @@
+export { ProjectDescriptionScreen as default } from "@/features/project-view";

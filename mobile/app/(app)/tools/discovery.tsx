@@ -1,0 +1,1 @@
+export { DiscoveryFormScreen as default } from "@/features/discovery";

@@ -1,0 +1,1 @@
+export { DraftingFormScreen as default } from "@/features/drafting";

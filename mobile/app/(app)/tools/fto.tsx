@@ -1,0 +1,1 @@
+export { FtoFormScreen as default } from "@/features/fto";

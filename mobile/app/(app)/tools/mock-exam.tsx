@@ -1,0 +1,1 @@
+export { MockExamFormScreen as default } from "@/features/mock-exam";

@@ -1,0 +1,1 @@
+export { StrategyFormScreen as default } from "@/features/strategy";

@@ -1,0 +1,1 @@
+export { TranslationFormScreen as default } from "@/features/translation";

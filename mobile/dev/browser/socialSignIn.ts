@@ -1,0 +1,1 @@
+export { googleSignIn as browserSocialSignIn } from "@/core/services/socialSignIn";

@@ -1,0 +1,1 @@
+export { nativeUploader as browserUploader } from "@/core/services/uploader";

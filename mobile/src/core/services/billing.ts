@@ -1,0 +1,2 @@
+export type BillingService = object;
+export const storeBilling: BillingService = {};

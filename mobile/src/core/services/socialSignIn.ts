@@ -1,0 +1,2 @@
+export type SocialSignIn = object;
+export const googleSignIn: SocialSignIn = {};

@@ -1,0 +1,2 @@
+export type Uploader = object;
+export const nativeUploader: Uploader = {};

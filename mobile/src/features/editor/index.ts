@@ -1,0 +1,3 @@
+export const EditorScreen = (): null => null;
+export const ChangesScreen = (): null => null;
+export const useEditSync = (): void => {};

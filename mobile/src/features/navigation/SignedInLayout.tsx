@@ -1,0 +1,46 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+import { SessionContext, useSessionStore } from "@/core/auth";
+import { ClientConfigContext, useClientConfigQuery } from "@/core/config/clientConfig";
+import { useEditSync } from "@/features/editor";
+import { usePurchaseSync } from "@/features/plans";
+import { QueryFallback, Screen } from "@/shared/components";
+
+const MODAL_OPTIONS = { presentation: "fullScreenModal", animation: "slide_from_bottom" } as const;
+
+/** A deep link opens above the tabs, so its back button leads to Home. */
+export const signedInSettings = { anchor: "(tabs)" };
+
+export function SignedInLayout(): ReactNode {
+  const session = useSessionStore((state) => state.session);
+  const configQuery = useClientConfigQuery();
+  if (!session) return null;
+  if (!configQuery.data) {
+    return (
+      <Screen>
+        <QueryFallback query={configQuery} />
+      </Screen>
+    );
+  }
+  return (
+    <SessionContext value={session}>
+      <ClientConfigContext value={configQuery.data}>
+        <BackgroundSync />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="projects/[projectId]/description" options={MODAL_OPTIONS} />
+          <Stack.Screen name="projects/[projectId]/capture" options={MODAL_OPTIONS} />
+          <Stack.Screen name="documents/[documentId]/blocks/[blockId]" options={MODAL_OPTIONS} />
+        </Stack>
+      </ClientConfigContext>
+    </SessionContext>
+  );
+}
+
+/** A separate component, so that sync state never re-renders the navigator. */
+function BackgroundSync(): ReactNode {
+  useEditSync();
+  usePurchaseSync();
+  return null;
+}

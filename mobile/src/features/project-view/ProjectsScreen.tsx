@@ -1,0 +1,101 @@
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { routes } from "@/core/navigation";
+import { spacing, useHasTwoPanes } from "@/core/theme";
+import { CreateProjectSheet, useProjectsQuery } from "@/features/projects";
+import {
+  Button,
+  Column,
+  Divider,
+  EmptyState,
+  IconButton,
+  pageColumnStyle,
+  PageTitle,
+  QueryFallback,
+  Row,
+  Screen,
+  ScrollBody,
+  useSheet,
+} from "@/shared/components";
+import { StackedSheetsFigure } from "@/shared/figures";
+
+import { ProjectList } from "./ProjectList";
+import { ProjectPane } from "./ProjectScreen";
+
+export function ProjectsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const hasTwoPanes = useHasTwoPanes();
+  const query = useProjectsQuery();
+  const createSheet = useSheet();
+  const [chosenId, setChosenId] = useState<string>();
+  const selectedId = hasTwoPanes ? (chosenId ?? query.data?.[0]?.id) : undefined;
+
+  function openProject(projectId: string): void {
+    if (hasTwoPanes) setChosenId(projectId);
+    else router.push(routes.project(projectId));
+  }
+
+  const header = (
+    <View style={[pageColumnStyle, styles.header, hasTwoPanes && styles.fullWidth]}>
+      <PageTitle
+        title={t("common.tabs.projects")}
+        trailing={
+          <IconButton icon={Plus} size={26} label={t("projects.new")} onPress={createSheet.open} />
+        }
+      />
+    </View>
+  );
+  return (
+    <Screen header={header}>
+      {!query.data && <QueryFallback query={query} />}
+      {query.data?.length === 0 && (
+        <ScrollBody onRefresh={query.refetch}>
+          <EmptyState
+            figure={<StackedSheetsFigure />}
+            title={t("projects.emptyTitle")}
+            message={t("projects.emptyMessage")}
+          >
+            <Button
+              icon={Plus}
+              label={t("projects.createFirst")}
+              onPress={createSheet.open}
+              style={styles.createButton}
+            />
+          </EmptyState>
+        </ScrollBody>
+      )}
+      {!!query.data?.length && (
+        <Row fill align="stretch">
+          <Column fill={!hasTwoPanes} style={hasTwoPanes && styles.listPane}>
+            <ProjectList
+              selectedId={selectedId}
+              onSelect={openProject}
+              onDeleted={(projectId) => projectId === chosenId && setChosenId(undefined)}
+            />
+          </Column>
+          {!!selectedId && (
+            <>
+              <Divider variant="vertical" />
+              <ProjectPane key={selectedId} projectId={selectedId} />
+            </>
+          )}
+        </Row>
+      )}
+      <CreateProjectSheet
+        controller={createSheet}
+        onCreated={(project) => openProject(project.id)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  fullWidth: { maxWidth: "100%" },
+  listPane: { width: "38%", maxWidth: 400 },
+  createButton: { minWidth: 230 },
+});

@@ -1,0 +1,3 @@
+export { ProjectDescriptionScreen } from "./ProjectDescriptionScreen";
+export { ProjectScreen } from "./ProjectScreen";
+export { ProjectsScreen } from "./ProjectsScreen";

@@ -1,0 +1,12 @@
+export { CostConfirmationSheet } from "./CostConfirmationSheet";
+export { openRerunForm, openToolForm } from "./form/prefill";
+export { AttachmentsRow, OutputLanguageRow } from "./form/SettingRows";
+export { ToolFormScreen } from "./form/ToolFormScreen";
+export { type ToolForm, useToolForm } from "./form/useToolForm";
+export { ModelAttribution, ResultScreen } from "./frame/ResultScreen";
+export { RunHeader } from "./frame/RunHeader";
+export { isUnfinished, useProjectRunsQuery, useRunQuery } from "./hooks";
+export { RunButton } from "./RunButton";
+export { formatRunDetails, RunRow } from "./RunRow";
+export { ToolCost } from "./ToolCost";
+export { TOOL_ICONS, TOOLS } from "./tools";

@@ -1,0 +1,2 @@
+export const TranslationFormScreen = (): null => null;
+export const TranslationResult = (_props: { run: unknown; output?: unknown }): null => null;

@@ -1,0 +1,101 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { type Language, LANGUAGE_NAMES, LANGUAGES } from "@/core/i18n";
+
+import { ListRow } from "./ListRow";
+import { SelectionMark } from "./SelectionMark";
+import { Sheet } from "./Sheet";
+import { type SheetController, useSheet } from "./useSheet";
+import { ValueRow } from "./ValueRow";
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+export const LANGUAGE_OPTIONS: Option<Language>[] = LANGUAGES.map((value) => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
+
+interface OptionRowProps extends Omit<Option<unknown>, "value"> {
+  isSelected: boolean;
+  onPress: () => void;
+  shape?: "radio" | "checkbox";
+  disabled?: boolean;
+}
+
+export function OptionRow({
+  label,
+  description,
+  isSelected,
+  shape = "radio",
+  ...props
+}: OptionRowProps): ReactNode {
+  return (
+    <ListRow
+      role={shape}
+      aria-checked={isSelected}
+      title={label}
+      subtitle={description}
+      trailing={<SelectionMark isSelected={isSelected} shape={shape} />}
+      {...props}
+    />
+  );
+}
+
+interface OptionListProps<Value> {
+  title: string;
+  options: Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** Picks one of a few options. */
+export function OptionSheet<Value extends string>({
+  controller,
+  title,
+  options,
+  value,
+  onChange,
+}: OptionListProps<Value> & { controller: SheetController }): ReactNode {
+  return (
+    <Sheet controller={controller} title={title}>
+      <View role="radiogroup" aria-label={title}>
+        {options.map((option) => (
+          <OptionRow
+            key={option.value}
+            label={option.label}
+            description={option.description}
+            isSelected={option.value === value}
+            onPress={() => {
+              onChange(option.value);
+              controller.close();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+/** A form row that shows the selected option, or `valueLabel`, and opens an OptionSheet. */
+export function PickerRow<Value extends string>({
+  valueLabel,
+  ...props
+}: OptionListProps<Value> & { valueLabel?: string }): ReactNode {
+  const sheet = useSheet();
+  const selectedOption = props.options.find((option) => option.value === props.value);
+  return (
+    <>
+      <ValueRow
+        label={props.title}
+        value={valueLabel ?? selectedOption?.label ?? ""}
+        onPress={sheet.open}
+      />
+      <OptionSheet controller={sheet} {...props} />
+    </>
+  );
+}
