@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Language } from "@/core/i18n";
 import { type ColorName, createStyles, spacing } from "@/core/theme";
 
 import { Icon } from "./Icon";
@@ -13,6 +14,7 @@ interface ListRowProps extends Pick<TouchableProps, "role" | "aria-checked" | "o
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
+  language?: Language;
   icon?: LucideIcon;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -28,6 +30,7 @@ export function ListRow({
   title,
   subtitle,
   subtitleColor = "textMuted",
+  language,
   icon,
   leading,
   trailing,
@@ -46,11 +49,11 @@ export function ListRow({
       {leading}
       {icon && <Icon icon={icon} color={color} />}
       <View style={styles.text}>
-        <Text variant="heading" color={color} numberOfLines={3}>
+        <Text variant="heading" color={color} language={language} numberOfLines={3}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color={subtitleColor}>
+          <Text variant="caption" color={subtitleColor} language={language}>
             {subtitle}
           </Text>
         )}

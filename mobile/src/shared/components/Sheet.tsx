@@ -39,6 +39,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Stops the user from dismissing the sheet, such as while its request is pending. */
   isLocked?: boolean;
+  /** Keeps a search field in `header` still while the number of results changes. */
+  isFullHeight?: boolean;
 }
 
 export function Sheet(props: SheetProps): ReactNode {
@@ -80,6 +82,7 @@ function SheetPanel({
   title,
   header,
   footer,
+  isFullHeight,
   children,
   onRequestClose,
 }: SheetProps & { onRequestClose: () => void }): ReactNode {
@@ -111,11 +114,20 @@ function SheetPanel({
           role="button"
           aria-label={t("common.close")}
           onPress={onRequestClose}
-          style={[styles.dismissArea, { minHeight: insets.top + spacing.xl }]}
+          style={[
+            styles.dismissArea,
+            !isFullHeight && styles.grow,
+            { minHeight: insets.top + spacing.xl },
+          ]}
         />
         <Animated.View
           onAccessibilityEscape={onRequestClose}
-          style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }, panelStyle]}
+          style={[
+            styles.panel,
+            isFullHeight && styles.grow,
+            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            panelStyle,
+          ]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.titleArea}>
@@ -143,7 +155,8 @@ function SheetPanel({
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   backdrop: { backgroundColor: colors.backdrop },
-  dismissArea: { flexGrow: 1, outlineWidth: 0, outlineStyle: "solid" },
+  grow: { flexGrow: 1 },
+  dismissArea: { outlineWidth: 0, outlineStyle: "solid" },
   panel: {
     flexShrink: 1,
     width: "100%",

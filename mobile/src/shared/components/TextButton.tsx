@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 interface TextButtonProps extends Pick<
   TouchableProps,
-  "disabled" | "role" | "aria-label" | "style"
+  "disabled" | "role" | "aria-label" | "aria-expanded" | "style"
 > {
   label: string;
   onPress: () => void;

@@ -1,4 +1,5 @@
 export { DisclaimerBanner } from "./Banner";
+export { BulletList } from "./BulletList";
 export { Button } from "./Button";
 export { Card } from "./Card";
 export { ConfirmSheet } from "./ConfirmSheet";
@@ -8,6 +9,7 @@ export { EmptyState } from "./EmptyState";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";
 export { InlineError } from "./InlineError";
+export { LabeledBlock } from "./LabeledBlock";
 export { Column, Row } from "./Layout";
 export { ListRow } from "./ListRow";
 export { MarkedText, type TextMark } from "./MarkedText";
