@@ -7,6 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from wherein.core.clock import get_current_time
+from wherein.exports.disclaimers import DISCLAIMERS
 from wherein.exports.filenames import build_filename
 from wherein.exports.schemas import ExportFormat, ExportPart
 from wherein.exports.titles import get_export_title
@@ -21,7 +22,6 @@ from wherein.patent.export.application import (
 )
 from wherein.patent.export.counsel_note import lay_out_counsel_note
 from wherein.patent.export.elements import Element, ElementKind
-from wherein.patent.export.labels import EXPORT_LABELS
 from wherein.patent.export.page_formats import PAGE_FORMATS, PageFormat, build_memo_format
 from wherein.patent.export.plain_text import render_text
 from wherein.patent.export.word import render_word
@@ -115,7 +115,7 @@ def choose_page_format(source: ExportSource, part: ExportPart) -> PageFormat:
 def render_export(source: ExportSource, file_format: ExportFormat, part: ExportPart) -> ExportFile:
     elements = lay_out_content(source, part)
     page_format = choose_page_format(source, part)
-    disclaimer = EXPORT_LABELS[source.language].disclaimer
+    disclaimer = DISCLAIMERS[source.tool][source.language]
     if file_format is ExportFormat.DOCX:
         content = render_word(
             elements, page_format, header=disclaimer, created_at=get_current_time()

@@ -25,18 +25,21 @@ def build_captions(data: PromptData, figure_count: int) -> list[str]:
     return [localize_digits(caption, Language(data["outputLanguage"])) for caption in captions]
 
 
-def build_outline(data: PromptData) -> dict[str, Any]:
-    sample = get_sample(data)
+def build_topics(data: PromptData) -> dict[str, Any]:
     topics = [
         {
             "name": topic["name"],
             "features": [{"quote": None} | feature for feature in topic["features"].values()],
         }
-        for topic in sample["topics"]
+        for topic in get_sample(data)["topics"]
     ]
+    return {"topics": topics}
+
+
+def build_outline(data: PromptData) -> dict[str, Any]:
+    sample = get_sample(data)
     return {key: sample[key] for key in ("problem", "inventiveConcept", "subjects", "title")} | {
         "terms": [{"name": name, "numeral": numeral} for numeral, name in sample["terms"].items()],
-        "topics": topics,
         "figures": build_captions(data, data["imageCount"]),
     }
 
@@ -77,6 +80,7 @@ def build_part(data: PromptData) -> dict[str, Any]:
 
 REPLY_BUILDERS: ReplyBuilders = {
     "drafting_outline": build_outline,
+    "drafting_topics": build_topics,
     "drafting_claims": build_claims,
     "drafting_repair": build_repair,
     "drafting_section": build_part,

@@ -6,7 +6,7 @@ from wherein.core.limits import MAX_DESCRIPTION_LENGTH
 from wherein.patent.draft import Feature
 
 # The characters of attachment text in one request of the writing stage. Sending all of it to
-# each of about 18 concurrent requests would exceed most providers' tokens-per-minute limits.
+# each of about 20 concurrent requests would exceed most providers' tokens-per-minute limits.
 EXCERPT_BUDGET = 20_000
 OMISSION_MARK = "\n[…]\n"
 

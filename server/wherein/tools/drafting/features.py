@@ -31,12 +31,18 @@ def find_main_clause(claim_text: str, language: Language) -> str:
     )
 
 
+def list_named_additions(claim_text: str, features: Sequence[Feature]) -> list[Feature]:
+    """Return the unquoted features that the checks can mark, since the claim has their names."""
+    return [
+        feature
+        for feature in features
+        if feature.quote is None and find_feature_name(feature.name, claim_text)
+    ]
+
+
 def is_traceable(claim_text: str, features: Sequence[Feature]) -> bool:
-    """The checks report an unquoted feature only where its name occurs in the claim."""
-    unquoted = [feature for feature in features if feature.quote is None]
-    if not unquoted:
-        return bool(features)
-    return any(find_feature_name(feature.name, claim_text) for feature in unquoted)
+    is_fully_quoted = bool(features) and all(feature.quote for feature in features)
+    return is_fully_quoted or bool(list_named_additions(claim_text, features))
 
 
 def link_features(
@@ -60,6 +66,8 @@ def link_features(
             clause = FeatureReply(name=find_main_clause(reply.text, language), quote=None)
             features.append(verify_feature(clause, len(features) + 1, disclosure))
             recited.append(features[-1])
-        feature_ids = [feature.id for feature in recited]
+        # An addition counts wherever it is named, whether or not the model declares it.
+        recited += list_named_additions(reply.text, outline_features)
+        feature_ids = list(dict.fromkeys(feature.id for feature in recited))
         claims.append(Claim(id=f"claim-{reply.number}", text=reply.text, feature_ids=feature_ids))
     return claims, features

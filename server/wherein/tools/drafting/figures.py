@@ -2,12 +2,13 @@
 
 from collections.abc import Sequence
 
+from wherein.patent.citations import find_figure_numbers
 from wherein.patent.draft import Figure
 from wherein.patent.languages import Language
 from wherein.patent.layout import localize_digits
 from wherein.tools.context import Sources
 
-# For drawings that the model could not see. These state nothing about the content.
+# These state nothing about the content, so they suit drawings that the model could not see.
 NEUTRAL_CAPTIONS = {
     Language.EN: "FIG. {} is a drawing of an embodiment.",
     Language.ZH_HANS: "图{}为本发明实施例的附图。",
@@ -30,9 +31,12 @@ def list_figures(sources: Sources) -> list[Figure]:
 def build_drawing_paragraphs(
     figures: Sequence[Figure], model_captions: list[str], language: Language
 ) -> list[str]:
-    captions = model_captions or [
+    """Give each figure that `model_captions` does not mention a neutral caption."""
+    captioned_numbers = set(find_figure_numbers("\n".join(model_captions)).values())
+    captions = model_captions + [
         localize_digits(NEUTRAL_CAPTIONS[language].format(figure.number), language)
         for figure in figures
+        if figure.number not in captioned_numbers
     ]
     if captions and language in SINGLE_PARAGRAPH_LANGUAGES:
         return ["\n".join(captions)]

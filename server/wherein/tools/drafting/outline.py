@@ -1,36 +1,30 @@
 """Step 1: reads the disclosure into the terms, features and topics that later steps share."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import partial
-from itertools import count
+from typing import cast
 
 from wherein.integrations.language_model import InputImage
 from wherein.patent.draft import Feature, Term
 from wherein.patent.languages import LANGUAGE_NAMES, Language
 from wherein.patent.patterns import fold_width
 from wherein.patent.scripts import is_written_in
-from wherein.tools.context import ToolContext
+from wherein.tools.concurrency import run_stage
+from wherein.tools.context import Stage, ToolContext
 from wherein.tools.drafting.disclosure import build_disclosure
-from wherein.tools.drafting.features import verify_feature
-from wherein.tools.drafting.lengths import (
-    MAX_TOPIC_COUNT,
-    compute_topic_limit,
-    estimate_word_count,
-)
 from wherein.tools.drafting.normalization import normalize_phrase
-from wherein.tools.drafting.replies import OUTLINE_PROMPT, OutlineReply, TermReply, TopicReply
+from wherein.tools.drafting.replies import (
+    OUTLINE_PROMPT,
+    OutlineReply,
+    TermReply,
+)
 from wherein.tools.drafting.schemas import DraftingInput
+from wherein.tools.drafting.topics import Topic, write_topics
 from wherein.tools.generation import generate_reply
 from wherein.tools.source_material import list_drawings
 
 MIN_CLAIM_COUNT_FOR_TWO_SUBJECTS = 6
-
-
-@dataclass(frozen=True)
-class Topic:
-    name: str
-    features: list[Feature]
 
 
 @dataclass(frozen=True)
@@ -88,43 +82,39 @@ def build_terms(replies: Sequence[TermReply]) -> list[Term]:
     return list(terms.values())
 
 
-def build_topics(replies: Sequence[TopicReply], disclosure: str) -> list[Topic]:
-    """Each topic costs a request, so those past MAX_TOPIC_COUNT merge into the last."""
-    numbers = count(1)
-    topics: list[Topic] = []
-    for reply in replies:
-        name = normalize_phrase(reply.name)
-        features = [verify_feature(item, next(numbers), disclosure) for item in reply.features]
-        if len(topics) < MAX_TOPIC_COUNT:
-            topics.append(Topic(name, features))
-        else:
-            topics[-1] = Topic(f"{topics[-1].name}; {name}", topics[-1].features + features)
-    return topics
+async def request_outline(
+    context: ToolContext, data: Mapping[str, object], subject_limit: int
+) -> OutlineReply:
+    images = list_drawings(context)
+    return await generate_reply(
+        context,
+        OUTLINE_PROMPT,
+        data,
+        variables={"subject_limit": subject_limit, "figure_count": len(images)},
+        images=images,
+        find_problems=partial(
+            find_outline_problems, language=context.output_language, image_count=len(images)
+        ),
+    )
 
 
 async def write_outline(tool_input: DraftingInput, context: ToolContext) -> Outline:
     disclosure = build_disclosure(tool_input, context.sources)
     images = list_drawings(context)
     subject_limit = 2 if tool_input.claim_count >= MIN_CLAIM_COUNT_FOR_TWO_SUBJECTS else 1
-    reply = await generate_reply(
+    data = {
+        "disclosure": disclosure,
+        "direction": tool_input.direction,
+        "fieldOfArt": tool_input.field_of_art,
+        "imageCount": len(images),
+    }
+    # Every later request waits for this step, so it is two concurrent requests.
+    results = await run_stage(
         context,
-        OUTLINE_PROMPT,
-        {
-            "disclosure": disclosure,
-            "direction": tool_input.direction,
-            "fieldOfArt": tool_input.field_of_art,
-            "imageCount": len(images),
-        },
-        variables={
-            "subject_limit": subject_limit,
-            "topic_limit": compute_topic_limit(estimate_word_count(disclosure)),
-            "figure_count": len(images),
-        },
-        images=images,
-        find_problems=partial(
-            find_outline_problems, language=context.output_language, image_count=len(images)
-        ),
+        Stage.READING,
+        [request_outline(context, data, subject_limit), write_topics(context, data, disclosure)],
     )
+    reply, topics = cast(tuple[OutlineReply, list[Topic]], results)
     return Outline(
         disclosure=disclosure,
         direction=tool_input.direction,
@@ -133,7 +123,7 @@ async def write_outline(tool_input: DraftingInput, context: ToolContext) -> Outl
         inventive_concept=reply.inventive_concept,
         subjects=list(dict.fromkeys(reply.subjects))[:subject_limit],
         terms=build_terms(reply.terms),
-        topics=build_topics(reply.topics, disclosure),
+        topics=topics,
         images=images,
         figure_notes=reply.figures[: len(images)],
     )

@@ -12,12 +12,16 @@ from wherein.patent.parsed_claim import ParsedClaim
 from wherein.patent.scripts import is_written_in
 from wherein.tools.drafting.outline import Outline
 
+# A shorter paragraph may be only a list of foreign technical terms.
+MIN_LANGUAGE_SAMPLE_LENGTH = 150
+
 
 def find_fatal_problems(paragraphs: list[str], language: Language) -> list[str]:
     if not paragraphs:
         return ["The text is empty."]
-    if not is_written_in("\n".join(paragraphs), language):
-        return [f"The text is not in {LANGUAGE_NAMES[language]}."]
+    long_paragraphs = [text for text in paragraphs if len(text) >= MIN_LANGUAGE_SAMPLE_LENGTH]
+    if not all(is_written_in(text, language) for text in ["\n".join(paragraphs), *long_paragraphs]):
+        return [f"Every paragraph must be in {LANGUAGE_NAMES[language]}."]
     return []
 
 

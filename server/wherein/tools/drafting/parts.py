@@ -14,7 +14,8 @@ from wherein.tools.drafting.lengths import (
     compute_part_word_count,
     estimate_word_count,
 )
-from wherein.tools.drafting.outline import Outline, Topic
+from wherein.tools.drafting.outline import Outline
+from wherein.tools.drafting.topics import Topic
 
 # Each section's length relative to one part of the detailed description.
 SECTION_LENGTH_RATIOS = {
@@ -65,8 +66,7 @@ def assign_claims(
         elif not parsed.parent_numbers or parsed.parent_numbers[0] in numbers[operation_index]:
             index = operation_index
         else:
-            indexes = (topic_indexes.get(id_, variations_index) for id_ in claim.feature_ids)
-            index = min(indexes, default=variations_index)
+            index = topic_indexes.get(claim.feature_ids[0], variations_index)
         numbers[index].append(parsed.number)
     return numbers
 

@@ -22,13 +22,16 @@ class TopicReply(InputSchema):
     features: list[FeatureReply]
 
 
+class TopicsReply(InputSchema):
+    topics: list[TopicReply] = Field(min_length=1)
+
+
 class OutlineReply(InputSchema):
     problem: Prose
     inventive_concept: Prose
     subjects: list[Prose] = Field(min_length=1)
     title: Prose
     terms: list[TermReply]
-    topics: list[TopicReply] = Field(min_length=1)
     figures: list[str]
 
 
@@ -52,6 +55,7 @@ class QuestionsReply(InputSchema):
 
 
 OUTLINE_PROMPT = Prompt("drafting", "outline", OutlineReply)
+TOPICS_PROMPT = Prompt("drafting", "topics", TopicsReply)
 CLAIMS_PROMPT = Prompt("drafting", "claims", ClaimsReply)
 REPAIR_PROMPT = Prompt("drafting", "repair", ClaimsReply)
 SECTION_PROMPT = Prompt("drafting", "section", ParagraphsReply)

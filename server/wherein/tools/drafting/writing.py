@@ -27,7 +27,7 @@ from wherein.tools.drafting.replies import (
     SECTION_PROMPT,
     ParagraphsReply,
 )
-from wherein.tools.failures import ToolError
+from wherein.tools.drafting.usable_reply import generate_usable_reply
 from wherein.tools.generation import Prompt, generate_reply
 from wherein.tools.verification import find_wrong_language
 
@@ -69,7 +69,7 @@ class DraftWriter:
             data,
             variables={"part": data["part"], "figure_count": len(self.outline.images)},
             images=self.outline.images if needs_images else (),
-            find_minor_problems=partial(
+            find_content_problems=partial(
                 find_support_problems,
                 claims=self.claims,
                 claim_numbers=part.claim_numbers,
@@ -82,7 +82,7 @@ class DraftWriter:
         paragraphs = await self.generate_paragraphs(
             ABSTRACT_PROMPT,
             self.build_prompt_data(excerpt_features=[]),
-            find_minor_problems=partial(find_abstract_problems, language=self.language),
+            find_content_problems=partial(find_abstract_problems, language=self.language),
         )
         return [ABSTRACT_SEPARATORS.get(self.language, "").join(paragraphs)]
 
@@ -101,32 +101,27 @@ class DraftWriter:
         prompt: Prompt[ParagraphsReply],
         data: Mapping[str, object],
         *,
-        find_minor_problems: Callable[[list[str]], list[str]],
+        find_content_problems: Callable[[list[str]], list[str]],
         variables: Mapping[str, object] | None = None,
         images: Sequence[InputImage] = (),
     ) -> list[str]:
-        """Any problem triggers the retry, but a reply with only minor problems is still usable."""
-        usable_replies: list[list[str]] = []
+        def normalize_reply(reply: ParagraphsReply) -> list[str]:
+            return normalize_paragraphs(reply.paragraphs, self.language)
 
-        def find_problems(reply: ParagraphsReply) -> list[str]:
-            paragraphs = normalize_paragraphs(reply.paragraphs, self.language)
-            if fatal_problems := find_fatal_problems(paragraphs, self.language):
-                return fatal_problems
-            usable_replies.append(paragraphs)
-            return find_citation_problems(paragraphs, self.outline) + find_minor_problems(
-                paragraphs
-            )
+        def find_minor_problems(reply: ParagraphsReply) -> list[str]:
+            paragraphs = normalize_reply(reply)
+            citation_problems = find_citation_problems(paragraphs, self.outline)
+            return citation_problems + find_content_problems(paragraphs)
 
-        try:
-            await generate_reply(
-                self.context,
-                prompt,
-                data,
-                variables=variables,
-                images=images,
-                find_problems=find_problems,
-            )
-        except ToolError:
-            if not usable_replies:
-                raise
-        return usable_replies[-1]
+        usable_reply = await generate_usable_reply(
+            self.context,
+            prompt,
+            data,
+            variables=variables,
+            images=images,
+            find_fatal_problems=lambda reply: find_fatal_problems(
+                normalize_reply(reply), self.language
+            ),
+            find_minor_problems=find_minor_problems,
+        )
+        return normalize_reply(usable_reply)
