@@ -22,7 +22,12 @@ interface Fixtures {
   /** A new user with the starter credits. The page opens signed in as this user. */
   account: Account;
   /** The sample invention in the interface language, and a 12-claim drafting input for it. */
-  sample: { title: string; description: string; draftingInput: Schemas["DraftingInput"] };
+  sample: {
+    title: string;
+    description: string;
+    problemStatement: string;
+    draftingInput: Schemas["DraftingInput"];
+  };
   /** Makes the API unreachable for the page, which can still load the app itself. */
   setOffline: (isOffline: boolean) => Promise<void>;
 }
@@ -78,10 +83,11 @@ export const test = base.extend<Fixtures, { apiUrl: string }>({
 
   sample: async ({ request, apiUrl, language }, provide) => {
     const response = await request.get(`${apiUrl}/dev/sample-invention`, { params: { language } });
-    const { title, description, fieldOfArt } = await response.json();
+    const { title, description, fieldOfArt, problemStatement } = await response.json();
     await provide({
       title,
       description,
+      problemStatement,
       draftingInput: { tool: "drafting", description, fieldOfArt, claimCount: 12 },
     });
   },

@@ -37,4 +37,10 @@ export const test = base.extend<{ captureScreen: (name: string) => Promise<void>
   },
 });
 
+export async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page
+    .getByRole("heading", { name, exact: true })
+    .evaluate((element) => element.scrollIntoView());
+}
+
 export { expect };

@@ -7,6 +7,7 @@ from pydantic import AwareDatetime, Field
 
 from dev.language_model import FakeLanguageModel, FakeModelMode
 from dev.mailer import ConsoleMailer
+from dev.samples.discovery import SAMPLE_PROBLEM_STATEMENTS
 from dev.samples.invention import SAMPLE_DESCRIPTIONS, SAMPLE_FIELDS_OF_ART, SAMPLE_TITLE
 from wherein.accounts.schemas import EmailAddress
 from wherein.context import Context, Session
@@ -42,6 +43,7 @@ class SampleInvention(Schema):
     title: str
     description: str
     field_of_art: str
+    problem_statement: str
 
 
 class CreditGrant(InputSchema):
@@ -68,6 +70,7 @@ async def get_sample_invention(language: Language) -> SampleInvention:
         title=SAMPLE_TITLES[language],
         description=SAMPLE_DESCRIPTIONS[language],
         field_of_art=SAMPLE_FIELDS_OF_ART[language],
+        problem_statement=SAMPLE_PROBLEM_STATEMENTS[language],
     )
 
 
