@@ -1,6 +1,8 @@
 """Verifies that a translation preserves what decides a patent's scope."""
 
-from wherein.patent.translation import Direction, Segment, Translation
+from functools import lru_cache
+
+from wherein.patent.translation import Segment, Translation
 from wherein.patent.translation_checks.coverage import check_length, check_script, find_untranslated
 from wherein.patent.translation_checks.findings import SegmentFinding, SegmentFindingCode
 from wherein.patent.translation_checks.numbers import check_numbers, check_units
@@ -13,10 +15,13 @@ __all__ = ["SegmentFinding", "SegmentFindingCode", "check_translation"]
 # A segment with more findings needs a new translation, not a longer list.
 MAX_FINDINGS_PER_SEGMENT = 8
 
+# Every save checks the whole document. With these caches, only the edited segments cost time.
+create_term_checker = lru_cache(maxsize=32)(TermChecker)
 
-def check_segment(
-    segment: Segment, direction: Direction, term_checker: TermChecker
-) -> list[SegmentFinding]:
+
+@lru_cache(maxsize=8192)
+def check_segment(segment_json: str, term_checker: TermChecker) -> list[SegmentFinding]:
+    segment, direction = Segment.model_validate_json(segment_json), term_checker.direction
     if finding := find_untranslated(segment, direction):
         return [finding]
     references = find_segment_references(segment, direction)
@@ -34,9 +39,10 @@ def check_segment(
 
 def check_translation(translation: Translation) -> list[SegmentFinding]:
     """Return the findings in the order of the segments."""
-    term_checker = TermChecker(translation.glossary, translation.direction)
+    term_pairs = tuple((entry.source_term, entry.target_term) for entry in translation.glossary)
+    term_checker = create_term_checker(term_pairs, translation.direction)
     return [
         finding
         for segment in translation.segments
-        for finding in check_segment(segment, translation.direction, term_checker)
+        for finding in check_segment(segment.model_dump_json(), term_checker)
     ]

@@ -11,7 +11,7 @@ from wherein.patent.translation_checks.coverage import measure_content
 # The number of requests that one run has open at once.
 MAX_CHUNK_COUNT = 32
 # In English letters. Smaller chunks would repeat the prompt for little gain in time.
-MIN_CHUNK_SIZE = 800
+MIN_CHUNK_SIZE = 600
 # The JSON around each segment in a reply.
 SEGMENT_OVERHEAD = 30
 

@@ -18,7 +18,7 @@ from wherein.tools.translation.office_terms import get_office_terms
 
 # Every other request waits for the glossary, so its length is bounded.
 MAX_TERM_COUNT = 50
-MIN_TERM_COUNT = 15
+MIN_TERM_COUNT = 8
 CHARACTERS_PER_TERM = 300
 # An entry with one of these offers alternatives or an explanation instead of one term.
 ALTERNATIVE_MARKS = set("/／;；(（")
