@@ -1,2 +1,2 @@
-export const DiscoveryFormScreen = (): null => null;
-export const DiscoveryResult = (_props: { run: unknown; output?: unknown }): null => null;
+export { DiscoveryFormScreen } from "./DiscoveryFormScreen";
+export { DiscoveryResult } from "./DiscoveryResult";

@@ -1,2 +1,2 @@
-export const StrategyFormScreen = (): null => null;
-export const StrategyResult = (_props: { run: unknown; output?: unknown }): null => null;
+export { StrategyFormScreen } from "./StrategyFormScreen";
+export { StrategyResult } from "./StrategyResult";

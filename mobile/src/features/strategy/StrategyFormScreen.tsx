@@ -1,0 +1,92 @@
+import type { ReactNode } from "react";
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import * as z from "zod/mini";
+
+import { useClientConfig } from "@/core/config/clientConfig";
+import { useLanguage } from "@/core/i18n";
+import { AttachmentsRow, OutputLanguageRow, ToolFormScreen, useToolForm } from "@/features/runs";
+import { FormTextField, InlineError, OptionRow, Row, SectionTitle } from "@/shared/components";
+import { DEFAULT_OFFICES, type Office, OFFICES } from "@/shared/offices";
+import { createTextSchema } from "@/shared/validation";
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+interface StrategyFields {
+  description: string;
+  jurisdictions: Office[];
+}
+
+export function StrategyFormScreen(): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { minDescriptionLength, maxDescriptionLength } = useClientConfig().limits;
+  const form = useToolForm({
+    tool: "strategy",
+    schema: z.object({
+      description: createTextSchema({ min: minDescriptionLength, max: maxDescriptionLength }),
+      jurisdictions: z
+        .array(z.enum(OFFICES))
+        .check(z.minLength(1, t("strategy.form.noJurisdiction"))),
+    }),
+    getInitialFields: (input): StrategyFields => ({
+      description: input.description ?? "",
+      jurisdictions: input.jurisdictions ?? [DEFAULT_OFFICES[language]],
+    }),
+    descriptionField: "description",
+  });
+  const { control } = form.fields;
+  return (
+    <ToolFormScreen form={form} buildInput={(fields) => ({ tool: "strategy", ...fields })}>
+      <FormTextField
+        control={control}
+        name="description"
+        label={t("projects.descriptionLabel")}
+        hint={t("strategy.form.descriptionHint")}
+        characterLimit={maxDescriptionLength}
+        multiline
+      />
+      <JurisdictionsField control={control} />
+      <AttachmentsRow form={form} />
+      <OutputLanguageRow form={form} />
+    </ToolFormScreen>
+  );
+}
+
+function JurisdictionsField({ control }: { control: Control<StrategyFields> }): ReactNode {
+  const { t } = useTranslation();
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: "jurisdictions" });
+  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "47%";
+
+  function toggleOffice(office: Office): void {
+    onChange(
+      value.includes(office) ? value.filter((other) => other !== office) : [...value, office],
+    );
+  }
+
+  return (
+    <>
+      <SectionTitle
+        title={t("strategy.form.jurisdictions")}
+        detail={t("strategy.form.selectedCount", { number: value.length })}
+      />
+      <InlineError error={fieldState.error?.message} />
+      <Row justify="space-between" align="flex-end" wrap>
+        {OFFICES.map((office) => (
+          <View key={office} style={{ width }}>
+            <OptionRow
+              shape="checkbox"
+              label={t(`common.offices.${office}`)}
+              isSelected={value.includes(office)}
+              onPress={() => toggleOffice(office)}
+            />
+          </View>
+        ))}
+      </Row>
+    </>
+  );
+}
