@@ -77,6 +77,18 @@ async def test_blank_text_is_refused(account):
     assert error["code"] == "source_text_missing"
 
 
+async def test_text_in_the_target_language_is_refused(account):
+    error = await request_run(account, "スリーブはヒンジを覆う。")
+
+    assert error["code"] == "already_in_target_language"
+
+
+async def test_bilingual_text_is_accepted(account):
+    run = await request_run(account, "スリーブはヒンジを覆う。\nThe spring pushes it.")
+
+    assert run["status"] == "queued"
+
+
 async def test_malformed_reply_refunds_the_run(account):
     await account.client.put("/dev/language-model", json={"mode": "malformed"})
 

@@ -4,9 +4,13 @@ from wherein.core.errors import ApiError
 from wherein.core.limits import MAX_TRANSLATION_LENGTH
 from wherein.patent.headings import INVISIBLE_CHARACTER
 from wherein.patent.languages import Language
+from wherein.patent.length import count_words
 from wherein.patent.scripts import list_plausible_languages
+from wherein.patent.translation import Direction
 from wherein.tools.context import Sources
 from wherein.tools.translation.schemas import TranslationInput
+
+MIN_DETECTABLE_WORD_COUNT = 5
 
 
 def list_source_texts(tool_input: TranslationInput, sources: Sources) -> list[str]:
@@ -26,15 +30,28 @@ def resolve_source_language(
     return selected_language if is_selection_usable else languages[0]
 
 
+def is_already_translated(text: str, direction: Direction) -> bool:
+    """Whether `text` is in the target language, with no line in the source language."""
+    return (
+        list_plausible_languages(text) == [direction.target]
+        and count_words(text, direction.target) >= MIN_DETECTABLE_WORD_COUNT
+        and all(list_plausible_languages(line) != [direction.source] for line in text.splitlines())
+    )
+
+
 def validate_translation(
     tool_input: TranslationInput, sources: Sources, target_language: Language
 ) -> None:
     if tool_input.source_language is target_language:
         message = f"sourceLanguage and outputLanguage must differ, got {target_language} for both"
         raise ApiError(422, "same_language", message)
-    if not INVISIBLE_CHARACTER.sub("", "".join(list_source_texts(tool_input, sources))).strip():
+    text = "\n".join(list_source_texts(tool_input, sources))
+    if not INVISIBLE_CHARACTER.sub("", text).strip():
         raise ApiError(422, "source_text_missing", "sourceText and the attachments have no text")
     length = count_source_characters(tool_input, sources)
     if length > MAX_TRANSLATION_LENGTH:
         message = f"source text must be at most {MAX_TRANSLATION_LENGTH} characters, got {length}"
         raise ApiError(422, "text_too_long", message, limit=MAX_TRANSLATION_LENGTH, length=length)
+    if is_already_translated(text, Direction(tool_input.source_language, target_language)):
+        message = f"source text is already in outputLanguage {target_language}"
+        raise ApiError(422, "already_in_target_language", message)
