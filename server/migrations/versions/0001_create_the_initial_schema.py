@@ -124,6 +124,74 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", name="store", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column("purchase_token", sa.Text(), nullable=False),
+        sa.Column("payment_id", sa.Text(), nullable=False),
+        sa.Column("is_test", sa.Boolean(), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("lite", "standard", "pro", name="tier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "interval",
+            sa.Enum("month", "year", name="billinginterval", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "past_due",
+                "cancelled",
+                "expired",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("current_period_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "renewal_tier",
+            sa.Enum("lite", "standard", "pro", name="tier", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "renewal_interval",
+            sa.Enum("month", "year", name="billinginterval", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("anniversary_index", sa.Integer(), nullable=False),
+        sa.Column("next_grant_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_verification_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint(
+            "store", "purchase_id", name=op.f("uq_subscriptions_store_purchase_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_verification_at"),
+        "subscriptions",
+        ["next_verification_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -571,6 +639,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_next_verification_at"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_projects_user_id_updated_at_id"), table_name="projects")
     op.drop_table("projects")
     op.drop_index(op.f("ix_credit_lots_user_id_expires_at"), table_name="credit_lots")

@@ -1,5 +1,23 @@
 """SQLAlchemy models. Importing this package registers every table on `Base.metadata`."""
 
-from wherein.models import accounts, attachments, credits, documents, projects, rate_limits, runs
+from wherein.models import (
+    accounts,
+    attachments,
+    credits,
+    documents,
+    projects,
+    rate_limits,
+    runs,
+    subscriptions,
+)
 
-__all__ = ["accounts", "attachments", "credits", "documents", "projects", "rate_limits", "runs"]
+__all__ = [
+    "accounts",
+    "attachments",
+    "credits",
+    "documents",
+    "projects",
+    "rate_limits",
+    "runs",
+    "subscriptions",
+]
