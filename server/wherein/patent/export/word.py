@@ -20,19 +20,30 @@ from wherein.patent.export.word_styles import (
 FIGURE_TEXT_HEIGHT_MM = 35
 
 
+def set_style(paragraph: Paragraph, style_name: str) -> None:
+    # `Paragraph.style` scans every style on each assignment. An ID is the name without spaces.
+    paragraph.paragraph_format.element.style = style_name.replace(" ", "")
+
+
+def add_paragraphs(document: Document, texts: list[str]) -> list[Paragraph]:
+    # `add_paragraph` scans the whole body, whereas an insertion takes constant time.
+    last = document.add_paragraph(texts[-1])
+    return [*map(last.insert_paragraph_before, texts[:-1]), last]
+
+
 def add_text(document: Document, element: Element, page_format: PageFormat) -> None:
+    is_list_item = element.kind is ElementKind.LIST_ITEM
     lines = element.split_lines(
         is_label_on_own_line=page_format.has_labels_on_own_line,
-        separator="\t" if element.kind is ElementKind.LIST_ITEM else page_format.label_separator,
+        separator="\t" if is_list_item else page_format.label_separator,
     )
-    if element.kind is ElementKind.LIST_ITEM or not element.label:
-        document.add_paragraph("\n".join(lines), STYLE_NAMES[element.kind])
-        return
-    for index, line in enumerate(lines):
-        style_name = STYLE_NAMES[element.kind] if index == 0 else INDENTED_STYLE_NAME
-        paragraph = document.add_paragraph(line, style_name)
-        if index == 0 and len(lines) > 1:
-            paragraph.paragraph_format.keep_with_next = True
+    texts = lines if element.label and not is_list_item else ["\n".join(lines)]
+    first, *following = add_paragraphs(document, texts)
+    set_style(first, STYLE_NAMES[element.kind])
+    if following:
+        first.paragraph_format.keep_with_next = True
+    for paragraph in following:
+        set_style(paragraph, INDENTED_STYLE_NAME)
 
 
 def add_picture(paragraph: Paragraph, image: bytes, page_format: PageFormat) -> None:

@@ -31,13 +31,6 @@ HEADER_COLOR = RGBColor(0x59, 0x59, 0x59)
 FOOTER_FONT_SIZE = Pt(10)
 
 
-def remove_table_styles(document: Document) -> None:
-    """python-docx scans every style for each added paragraph, and most are for tables."""
-    for style in list(document.styles):
-        if style.type is WD_STYLE_TYPE.TABLE and style.name != "Normal Table":
-            style.delete()
-
-
 def reset_style(document: Document, name: str) -> ParagraphStyle:
     """Return the style `name`, without the fonts, colors and spacing of the default template."""
     if name not in document.styles:
@@ -122,7 +115,6 @@ def add_page_numbers(document: Document) -> None:
 
 def create_word_document(page_format: PageFormat, header: str) -> Document:
     document = docx.Document()
-    remove_table_styles(document)
     configure_base_style(document, page_format)
     configure_content_styles(document, page_format)
     configure_page(document.sections[0], page_format)

@@ -14,11 +14,7 @@ from wherein.tools.concurrency import run_stage
 from wherein.tools.context import Stage, ToolContext
 from wherein.tools.drafting.disclosure import build_disclosure
 from wherein.tools.drafting.normalization import normalize_phrase
-from wherein.tools.drafting.replies import (
-    OUTLINE_PROMPT,
-    OutlineReply,
-    TermReply,
-)
+from wherein.tools.drafting.replies import OUTLINE_PROMPT, OutlineReply, TermReply
 from wherein.tools.drafting.schemas import DraftingInput
 from wherein.tools.drafting.topics import Topic, write_topics
 from wherein.tools.generation import generate_reply
@@ -61,10 +57,9 @@ class Outline:
 def find_outline_problems(reply: OutlineReply, language: Language, image_count: int) -> list[str]:
     problems = []
     names = [*reply.subjects, *(term.name for term in reply.terms)]
-    if not is_written_in(reply.title, language) or not is_written_in(
-        " ".join([reply.inventive_concept, *names]), language
-    ):
-        problems.append(f"Everything but the quotes must be in {LANGUAGE_NAMES[language]}.")
+    texts = [reply.title, " ".join([reply.inventive_concept, *names])]
+    if not all(is_written_in(text, language) for text in texts):
+        problems.append(f"Every field must be in {LANGUAGE_NAMES[language]}.")
     if len(reply.figures) < image_count:
         problems.append(f"figures must have {image_count} entries, one for each image.")
     return problems
