@@ -19,6 +19,8 @@ import { Text } from "./Text";
 interface TextFieldProps extends Omit<TextInputProps, "maxLength"> {
   ref?: Ref<TextInput>;
   label: string;
+  /** For a field under a section title. Screen readers still announce `label`. */
+  isLabelHidden?: boolean;
   value: string;
   hint?: string;
   /** A worded message or a thrown error. */
@@ -31,6 +33,7 @@ interface TextFieldProps extends Omit<TextInputProps, "maxLength"> {
 /** An underlined input or, with `multiline`, a framed one in the document font. */
 export function TextField({
   label,
+  isLabelHidden = false,
   hint,
   error,
   characterLimit,
@@ -45,15 +48,17 @@ export function TextField({
   const interfaceLanguage = useLanguage();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
-      <View style={styles.labelRow}>
-        <Text variant="label" color="textMuted">
-          {label}
-        </Text>
-        {characterLimit !== undefined && (
-          <CharacterCount text={props.value} limit={characterLimit} />
-        )}
-      </View>
+    <View style={[styles.field, isLabelHidden && styles.unlabelled]}>
+      {!isLabelHidden && (
+        <View style={styles.labelRow}>
+          <Text variant="label" color="textMuted">
+            {label}
+          </Text>
+          {characterLimit !== undefined && (
+            <CharacterCount text={props.value} limit={characterLimit} />
+          )}
+        </View>
+      )}
       <TextInput
         aria-label={label}
         accessibilityHint={hint}
@@ -127,6 +132,7 @@ export function FormTextField<Fields extends FieldValues>({
 
 const useStyles = createStyles((colors) => ({
   field: { marginTop: spacing.lg, gap: 6 },
+  unlabelled: { marginTop: 0 },
   labelRow: {
     flexDirection: "row",
     flexWrap: "wrap",
