@@ -9,6 +9,7 @@ from contextlib import suppress
 from pathlib import Path
 
 import uvicorn
+from sqlalchemy.exc import DBAPIError
 
 from dev.app import create_dev_app, create_dev_services
 from dev.database import (
@@ -18,7 +19,6 @@ from dev.database import (
 )
 from dev.demo_account import DEMO_EMAIL, seed_demo_account
 from dev.settings import DevSettings
-from wherein.core.error_handlers import CONNECTION_ERRORS
 from wherein.core.logging import configure_logging
 
 
@@ -26,9 +26,10 @@ async def require_postgresql(database_url: str) -> None:
     try:
         async with connect_to_maintenance_database(database_url):
             return
-    except CONNECTION_ERRORS as error:
+    except (OSError, DBAPIError) as error:
+        cause = error.orig if isinstance(error, DBAPIError) else error
         raise SystemExit(
-            f"Cannot connect to PostgreSQL ({error}). Start it, or set DATABASE_URL, "
+            f"Cannot connect to PostgreSQL ({cause}). Start it, or set DATABASE_URL, "
             "for example to postgresql://USER:PASSWORD@localhost/wherein."
         ) from None
 

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
@@ -77,8 +78,11 @@ async def download_attachment(
     attachment_id: UUID, user: CurrentUser, session: Session, context: Context
 ) -> FileResponse:
     attachment = await service.get_attachment(session, user.id, attachment_id)
+    path = context.services.file_storage.get_path(attachment.storage_key)
     return FileResponse(
-        context.services.file_storage.get_path(attachment.storage_key),
+        path,
+        # An OSError here becomes a 503; FileResponse's own stat would turn it into a 500.
+        stat_result=await asyncio.to_thread(path.stat),
         # As a header, the type of a text file gets no charset, which may not be UTF-8.
         headers=PRIVATE_FILE_HEADERS | {"Content-Type": attachment.media_type},
         filename=attachment.filename,

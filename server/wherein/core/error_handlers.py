@@ -2,12 +2,10 @@
 
 import logging
 
-from asyncpg import InterfaceError as DriverInterfaceError
-from asyncpg import PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -15,8 +13,7 @@ from wherein.core.errors import ApiError, ErrorResponse
 
 logger = logging.getLogger(__name__)
 
-# The driver's own errors surface only while connecting; SQLAlchemy wraps all later ones.
-CONNECTION_ERRORS = (OSError, PostgresError, DriverInterfaceError, PoolTimeoutError)
+UNAVAILABILITY_ERRORS = (OSError, OperationalError, InterfaceError, PoolTimeoutError)
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
@@ -45,12 +42,6 @@ async def handle_unavailable_dependency(_request: Request, error: Exception) -> 
     return build_error_response(ApiError(503, "service_unavailable", message))
 
 
-async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
-    if not error.connection_invalidated:
-        raise error
-    return await handle_unavailable_dependency(request, error)
-
-
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     return build_error_response(ApiError(500, "internal_error", "unexpected server error"))
 
@@ -58,7 +49,6 @@ async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONR
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
-    app.exception_handler(DBAPIError)(handle_database_error)
-    for error_type in CONNECTION_ERRORS:
+    for error_type in UNAVAILABILITY_ERRORS:
         app.exception_handler(error_type)(handle_unavailable_dependency)
     app.exception_handler(Exception)(handle_unexpected_error)

@@ -1,7 +1,7 @@
 """Keyset pagination, newest first. A cursor encodes the timestamp and ID of the last row."""
 
 import base64
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Generic, TypeVar
 from uuid import UUID
 
@@ -31,8 +31,8 @@ def encode_cursor(timestamp: datetime, row_id: UUID) -> str:
 def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
     try:
         timestamp, row_id = base64.urlsafe_b64decode(cursor).decode().split(" ")
-        return datetime.fromisoformat(timestamp), UUID(row_id)
-    except ValueError:
+        return datetime.fromisoformat(timestamp).astimezone(UTC), UUID(row_id)
+    except (ValueError, OverflowError):
         raise ApiError(422, "invalid_request", "cursor is malformed", field="cursor") from None
 
 
