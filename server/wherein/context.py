@@ -1,6 +1,6 @@
 """The settings and services that an entry point hands to the application."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from dataclasses import dataclass
 from typing import Annotated
 
@@ -10,9 +10,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wherein.core.database import SessionFactory
 from wherein.core.settings import Settings
 from wherein.integrations.file_storage import FileStorage
+from wherein.integrations.identity import IdentityVerifier
 from wherein.integrations.language_model import LanguageModel
 from wherein.integrations.mailer import Mailer
+from wherein.integrations.stores.purchases import PurchaseVerifier
 from wherein.integrations.text_recognizer import TextRecognizer
+from wherein.models.subscriptions import Store
 
 
 @dataclass(frozen=True)
@@ -21,6 +24,9 @@ class Services:
     mailer: Mailer
     file_storage: FileStorage
     text_recognizer: TextRecognizer
+    identity_verifier: IdentityVerifier
+    # Contains only the configured stores.
+    purchase_verifiers: Mapping[Store, PurchaseVerifier]
 
 
 @dataclass(frozen=True)

@@ -8,7 +8,9 @@ from wherein.core.logging import configure_logging
 from wherein.core.settings import Settings, load_settings
 from wherein.integrations.chat_completions import ChatCompletionsModel, ChatCompletionsSettings
 from wherein.integrations.file_storage import FileStorage
+from wherein.integrations.identity import GoogleIdentitySettings, GoogleIdentityVerifier
 from wherein.integrations.mailer import SmtpMailer, SmtpSettings
+from wherein.integrations.stores.verifiers import create_purchase_verifiers
 from wherein.integrations.tesseract.recognizer import TesseractRecognizer, list_missing_models
 
 
@@ -26,6 +28,8 @@ def create_production_app() -> FastAPI:
         mailer=SmtpMailer(load_settings(SmtpSettings)),
         file_storage=FileStorage(settings.storage_directory),
         text_recognizer=create_text_recognizer(),
+        identity_verifier=GoogleIdentityVerifier(load_settings(GoogleIdentitySettings)),
+        purchase_verifiers=create_purchase_verifiers(),
     )
     return create_app(settings, services)
 

@@ -1,0 +1,32 @@
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from wherein.credits.service import lock_user
+from wherein.integrations.file_storage import FileStorage
+from wherein.models.accounts import SignInCode, User
+from wherein.models.attachments import Attachment
+from wherein.models.projects import Project
+from wherein.models.rate_limits import RateLimitCounter
+from wherein.models.runs import Run
+from wherein.runs.settlement import fail_unfinished_runs
+from wherein.tools.failures import FailureCode
+
+
+async def delete_account(session: AsyncSession, file_storage: FileStorage, user: User) -> None:
+    """Erase everything but the grant receipts and the ledger entries, which lose their links."""
+    await lock_user(session, user.id)
+    await fail_unfinished_runs(session, Run.user_id == user.id, FailureCode.INTERRUPTED)
+    storage_keys = list(
+        await session.scalars(
+            select(Attachment.storage_key).join(Project).where(Project.user_id == user.id)
+        )
+    )
+    await session.execute(delete(Project).where(Project.user_id == user.id))
+    await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    await session.execute(
+        delete(RateLimitCounter).where(RateLimitCounter.key.endswith(f":{user.id}"))
+    )
+    await session.execute(delete(User).where(User.id == user.id))
+    await session.commit()
+    # If the process stops here, the `delete_orphaned_files` job removes the files.
+    await file_storage.delete_files(storage_keys)
