@@ -171,6 +171,16 @@ async def test_translation_accepts_text_and_restore(account, session):
     assert (edited_text, phone.get_text("s1")) == ("腕。", "アーム。")
 
 
+async def test_finding_in_a_translation_can_be_dismissed(account, session):
+    phone = await open_document(account, session, TRANSLATION)
+    await phone.set_text("s1", "")
+    [finding] = phone.document["findings"]
+
+    await phone.apply_operations({"type": "dismiss_finding", "findingId": finding["id"]})
+
+    assert (phone.document["findings"], phone.document["dismissedFindings"]) == ([], [finding])
+
+
 async def test_translation_refuses_structural_operations(account, session):
     phone = await open_document(account, session, TRANSLATION)
 

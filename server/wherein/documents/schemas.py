@@ -39,6 +39,7 @@ class TranslationDocument(DocumentMetadata):
     kind: Literal["translation"] = "translation"
     body: Translation
     findings: list[SegmentFinding]
+    dismissed_findings: list[SegmentFinding]
 
 
 DocumentResponse = Annotated[DraftDocument | TranslationDocument, Field(discriminator="kind")]

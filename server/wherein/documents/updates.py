@@ -104,7 +104,6 @@ async def update_dismissals(
     finding_ids = dict.fromkeys(document.dismissed_finding_ids)
     for operation in update.operations:
         if isinstance(operation, DismissFindingOperation):
-            require_draft(new_body)
             finding_ids.pop(operation.finding_id, None)
             if operation.is_dismissed:
                 finding_ids[operation.finding_id] = None

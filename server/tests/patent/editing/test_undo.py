@@ -77,3 +77,9 @@ def test_undo_of_an_insertion_is_refused_when_a_later_edit_cites_it():
 
     with pytest.raises(UndoConflictError, match="cite a deleted claim"):
         undo_operation(History(BEFORE, INSERTED, current))
+
+
+def test_undo_of_a_deletion_keeps_the_text_of_a_block_that_was_restored_and_edited():
+    current = replace_draft_texts(BEFORE, {"p2": "A steel pin."})
+
+    assert undo_operation(History(BEFORE, RESULTS["delete paragraph"], current)) == current

@@ -116,7 +116,9 @@ def find_reverted_ids(history: History, merged: Draft) -> set[str]:
     edited_ids = find_changed_ids(history.after, history.current)
     if conflicting_ids := edited_ids & find_changed_ids(history.before, history.after):
         raise UndoConflictError(f"block {min(conflicting_ids)} was edited")
-    return (merged_ids & index_blocks(history.before).keys()) - edited_ids
+    # A restore can bring back a block that the operation deleted.
+    restored_ids = index_blocks(history.current).keys() - index_blocks(history.after).keys()
+    return (merged_ids & index_blocks(history.before).keys()) - edited_ids - restored_ids
 
 
 def rebase_blocks(source: Draft, block_ids: set[str], merged: Draft) -> dict[str, str]:
