@@ -1,3 +1,12 @@
-export const EditorScreen = (): null => null;
-export const ChangesScreen = (): null => null;
-export const useEditSync = (): void => {};
+export { AddClaimButton } from "./actions/AddClaimButton";
+export { BlockSheet } from "./actions/BlockSheet";
+export { formatNumberRanges, getBlockLabel } from "./blocks";
+export { ChangesScreen } from "./changes/ChangesScreen";
+export { openEditor } from "./navigation";
+export { DocumentStatusBar } from "./sync/DocumentStatusBar";
+export { useEditSync, useHasUnsyncedEdits } from "./sync/hooks";
+export { useDismissFindingMutation } from "./sync/operations";
+export { useDocumentQuery } from "./sync/useDocumentQuery";
+export { ReplaceTermSheet } from "./terms/ReplaceTermSheet";
+export { EditorScreen } from "./typing/EditorScreen";
+export { useDocumentMenuItems } from "./useDocumentMenuItems";

@@ -30,14 +30,17 @@ interface ScreenProps {
   header?: ReactNode;
   /** The main action. It stays visible, above the keyboard when that is open. */
   footer?: ReactNode;
+  /** Removes the margins around the footer, for a toolbar. */
+  isFooterFlush?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+export function Screen({ header, footer, isFooterFlush, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = Math.max(bottom, spacing.md);
+  const paddingTop = isFooterFlush ? 0 : spacing.md;
+  const paddingBottom = Math.max(bottom, paddingTop);
   return (
     <View
       style={[
@@ -51,12 +54,12 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
         <View style={styles.body}>{children}</View>
       </FooterHeightContext>
       {!!footer && (
-        <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
+        <KeyboardStickyView offset={{ opened: paddingBottom - paddingTop }}>
           <View
-            style={[styles.footer, { paddingBottom }]}
+            style={[styles.footer, { paddingTop, paddingBottom }]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            <View style={[pageColumnStyle, styles.footerContent]}>{footer}</View>
+            <View style={[!isFooterFlush && pageColumnStyle, styles.footerContent]}>{footer}</View>
           </View>
         </KeyboardStickyView>
       )}
@@ -68,7 +71,6 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   footer: {
-    paddingTop: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,

@@ -1,0 +1,64 @@
+import { Fragment, memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Text as NativeText } from "react-native";
+
+import type { Language } from "@/core/i18n";
+import { createStyles } from "@/core/theme";
+import { Text } from "@/shared/components";
+
+import { buildRedline, hasWordSpaces, type RedlinePart } from "./redline";
+
+interface RedlineTextProps {
+  oldText: string;
+  newText: string;
+  language: Language;
+}
+
+export const RedlineText = memo(function RedlineText({
+  oldText,
+  newText,
+  language,
+}: RedlineTextProps): ReactNode {
+  return <RedlineParts parts={buildRedline(oldText, newText, language)} language={language} />;
+});
+
+interface RedlinePartsProps {
+  parts: RedlinePart[];
+  language: Language;
+  variant?: "document" | "excerpt";
+}
+
+export function RedlineParts({
+  parts,
+  language,
+  variant = "document",
+}: RedlinePartsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // A screen reader announces neither a strikethrough nor an underline.
+  const label = parts
+    .map(({ kind, text }) => (kind === "unchanged" ? text : t(`editor.redline.${kind}`, { text })))
+    .join(" ");
+  return (
+    <Text variant={variant} language={language} role="group" aria-label={label}>
+      {parts.map(({ kind, text }, index) => (
+        <Fragment key={index}>
+          {kind === "added" &&
+            parts[index - 1]?.kind === "removed" &&
+            hasWordSpaces(language) &&
+            " "}
+          <NativeText style={kind !== "unchanged" && styles[kind]}>{text}</NativeText>
+        </Fragment>
+      ))}
+    </Text>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  removed: { color: colors.accent, textDecorationLine: "line-through" },
+  added: {
+    color: colors.success,
+    backgroundColor: colors.successSoft,
+    textDecorationLine: "underline",
+  },
+}));

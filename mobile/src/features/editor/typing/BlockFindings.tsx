@@ -1,0 +1,78 @@
+import Check from "lucide-react-native/icons/check";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Schemas } from "@/core/api";
+import type { Document } from "@/core/api/documents";
+import { FindingCard, SeverityTag, useSegmentFindingText } from "@/features/findings";
+import { Card, Column, Tag, Text } from "@/shared/components";
+
+import { findBlock } from "../blocks";
+import type { SaveStatus } from "../sync/hooks";
+import { SAVE_STATUS_ICONS } from "../sync/SaveStatusLabel";
+
+const MAX_FINDING_COUNT = 20;
+
+interface BlockFindingsProps {
+  document: Document;
+  blockId: string;
+  status: SaveStatus;
+}
+
+function SegmentFindingNote({ finding }: { finding: Schemas["SegmentFinding"] }): ReactNode {
+  const { title, fix } = useSegmentFindingText(finding);
+  return (
+    <Card>
+      <SeverityTag severity={finding.severity} />
+      <Text variant="heading">{title}</Text>
+      <Text variant="caption" color="textSecondary">
+        {fix}
+      </Text>
+    </Card>
+  );
+}
+
+function renderFindingCards(document: Document, blockId: string): ReactNode[] {
+  const isInBlock = (finding: { blockId: string }): boolean => finding.blockId === blockId;
+  if (document.kind === "translation") {
+    return document.findings
+      .filter(isInBlock)
+      .map((finding) => <SegmentFindingNote key={finding.id} finding={finding} />);
+  }
+  const blockText = findBlock(document, blockId)?.text;
+  return document.analysis.findings
+    .filter(isInBlock)
+    .map((finding) => (
+      <FindingCard
+        key={finding.id}
+        finding={finding}
+        language={document.body.language}
+        blockText={blockText}
+        location=""
+      />
+    ));
+}
+
+/** The findings of the last save. Unsaved text is never reported as having none. */
+export const BlockFindings = memo(function BlockFindings({
+  document,
+  blockId,
+  status,
+}: BlockFindingsProps): ReactNode {
+  const { t } = useTranslation();
+  if (status !== "saved" && status !== "saving") {
+    return <Tag icon={SAVE_STATUS_ICONS[status]} label={t("editor.checks.afterSave")} />;
+  }
+  const cards = renderFindingCards(document, blockId);
+  if (cards.length > 0) return <Column gap="sm">{cards.slice(0, MAX_FINDING_COUNT)}</Column>;
+  if (status === "saving")
+    return <Tag icon={SAVE_STATUS_ICONS.saving} label={t("editor.checks.running")} />;
+  const isClaim = findBlock(document, blockId)?.kind === "claim";
+  return (
+    <Tag
+      tone="success"
+      icon={Check}
+      label={t(isClaim ? "editor.checks.noneInClaim" : "editor.checks.none")}
+    />
+  );
+});

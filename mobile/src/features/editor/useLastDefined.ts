@@ -1,0 +1,8 @@
+import { useState } from "react";
+
+/** Returns `value`, or its last defined value, so a closing sheet keeps its content. */
+export function useLastDefined<Value>(value: Value | undefined): Value | undefined {
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== undefined && value !== lastValue) setLastValue(value);
+  return value ?? lastValue;
+}
