@@ -1,2 +1,2 @@
-export const FtoFormScreen = (): null => null;
-export const FtoResult = (_props: { run: unknown; output?: unknown }): null => null;
+export { FtoFormScreen } from "./FtoFormScreen";
+export { FtoResult } from "./FtoResult";

@@ -1,2 +1,2 @@
-export const MockExamFormScreen = (): null => null;
-export const MockExamResult = (_props: { run: unknown; output?: unknown }): null => null;
+export { MockExamFormScreen } from "./form/MockExamFormScreen";
+export { MockExamResult } from "./result/MockExamResult";
