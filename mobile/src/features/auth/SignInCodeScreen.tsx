@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { hasErrorCode } from "@/core/api";
@@ -16,7 +16,12 @@ import {
 import { useElapsedSeconds } from "@/shared/useElapsedSeconds";
 
 import { CODE_LENGTH, CodeInput } from "./CodeInput";
-import { useRequestCodeMutation, useVerifyCodeMutation } from "./hooks";
+import {
+  clearUnlinkedIdentity,
+  useRequestCodeMutation,
+  useUnlinkedIdentity,
+  useVerifyCodeMutation,
+} from "./hooks";
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -29,6 +34,8 @@ export function SignInCodeScreen(): ReactNode {
   const remainingSeconds = RESEND_DELAY_SECONDS - useElapsedSeconds(sentAt);
   const verifyCode = useVerifyCodeMutation(email);
   const requestCode = useRequestCodeMutation();
+  const isLinkingGoogle = useUnlinkedIdentity() !== null;
+  useEffect(() => clearUnlinkedIdentity, []);
 
   function submitCode(value: string): void {
     setIsIncomplete(value.length < CODE_LENGTH);
@@ -68,6 +75,7 @@ export function SignInCodeScreen(): ReactNode {
         <Text color="textSecondary" aria-live="polite">
           {requestCode.isSuccess ? t("auth.codeResent", { email }) : t("auth.codeSent", { email })}
         </Text>
+        {isLinkingGoogle && <Text color="textSecondary">{t("auth.googleCodeReason")}</Text>}
         <CodeInput code={code} isInvalid={verifyCode.isError} onChange={changeCode} />
         <InlineError error={error} />
         <Button

@@ -27,6 +27,7 @@ import {
 } from "@/shared/components";
 import { FoldingArmFigure } from "@/shared/figures";
 
+import { GoogleButton } from "./GoogleButton";
 import { useRequestCodeMutation } from "./hooks";
 import { LanguageButton } from "./LanguageButton";
 
@@ -59,6 +60,7 @@ export function WelcomeScreen(): ReactNode {
                 : t("auth.tagline")}
             </Text>
             <EmailForm />
+            <GoogleButton />
           </Column>
           <Note icon={Scale} text={t("auth.disclaimer")} />
         </Column>

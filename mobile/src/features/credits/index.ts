@@ -1,1 +1,3 @@
+export { CreditsScreen } from "./CreditsScreen";
+export { formatNextExpiry, isExpiringSoon } from "./expiry";
 export { useCreditsQuery } from "./hooks";

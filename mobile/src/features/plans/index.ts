@@ -1,1 +1,7 @@
-export const usePurchaseSync = (): void => {};
+export { useSubscriptionQuery } from "./hooks";
+export { LegalLinks } from "./LegalLinks";
+export { PlansScreen } from "./PlansScreen";
+export { PlanSummary } from "./PlanSummary";
+export { excludeExpired } from "./rules";
+export { useCheckout } from "./useCheckout";
+export { usePurchaseSync } from "./usePurchaseSync";

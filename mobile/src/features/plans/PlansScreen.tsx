@@ -1,0 +1,170 @@
+import { useLocalSearchParams } from "expo-router";
+import Store from "lucide-react-native/icons/store";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { queryClient } from "@/core/api";
+import type { Plan, Subscription } from "@/core/api/subscription";
+import { useClientConfig } from "@/core/config/clientConfig";
+import { navigateBack } from "@/core/navigation";
+import type { StorePlan } from "@/core/services/billing";
+import { spacing } from "@/core/theme";
+import {
+  Button,
+  Column,
+  NavigationBar,
+  Notice,
+  PageTitle,
+  QueryFallback,
+  Row,
+  Screen,
+  ScrollBody,
+  SegmentedControl,
+  TextButton,
+  useOfflineReason,
+} from "@/shared/components";
+
+import { CheckoutFooter } from "./CheckoutFooter";
+import { useStorePlansQuery, useSubscriptionQuery } from "./hooks";
+import { PlanNotice } from "./PlanNotice";
+import { excludeExpired, findStorePlan, isSamePlan } from "./rules";
+import { TierCard } from "./TierCard";
+import { type Checkout, useCheckout } from "./useCheckout";
+
+const DEFAULT_PLAN: Plan = { tier: "standard", interval: "month" };
+const INTERVALS = ["month", "year"] as const;
+
+export function PlansScreen(): ReactNode {
+  const query = useSubscriptionQuery();
+  if (query.data !== undefined) return <LoadedPlans subscription={query.data} />;
+  return (
+    <Screen header={<NavigationBar />}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}
+
+/** After a short balance, returns to the form once a plan has started, so credits have arrived. */
+function useReturnAfterPurchase({ outcome }: Checkout, current: Subscription | null): void {
+  const { returnAfterPurchase } = useLocalSearchParams<{ returnAfterPurchase?: string }>();
+  const hasStarted =
+    outcome === "purchased" && current?.status === "active" && isSamePlan(current, current.renewal);
+  useEffect(() => {
+    if (returnAfterPurchase && hasStarted) navigateBack();
+  }, [returnAfterPurchase, hasStarted]);
+}
+
+function usePurchaseDisabledReason(
+  checkout: Checkout,
+  current: Subscription | null,
+  storePlan: StorePlan | undefined,
+): string | undefined {
+  const { t } = useTranslation();
+  const offlineReason = useOfflineReason();
+  const { isPending } = useStorePlansQuery();
+  if (offlineReason) return offlineReason;
+  if (checkout.isDelayed) return t("plans.disabled.unconfirmed");
+  if (!storePlan) return isPending ? t("plans.disabled.loading") : t("plans.disabled.unavailable");
+  // A purchase in this device's store would be a second subscription.
+  const isFromOtherStore = current && current.store !== storePlan.store;
+  return isFromOtherStore ? t(`plans.disabled.${current.store}`) : undefined;
+}
+
+function LoadedPlans({ subscription }: { subscription: Subscription | null }): ReactNode {
+  const { t } = useTranslation();
+  const { creditLifetimeDays, tiers } = useClientConfig();
+  const storePlans = useStorePlansQuery().data ?? [];
+  const checkout = useCheckout();
+  const current = excludeExpired(subscription);
+  const [selectedPlan, setSelectedPlan] = useState<Plan>();
+  const { tier, interval } = selectedPlan ?? current?.renewal ?? subscription ?? DEFAULT_PLAN;
+  const storePlan = findStorePlan(storePlans, { tier, interval });
+  const disabledReason = usePurchaseDisabledReason(checkout, current, storePlan);
+  useReturnAfterPurchase(checkout, current);
+
+  const footer = (
+    <CheckoutFooter
+      plan={{ tier, interval }}
+      price={storePlan?.formattedPrice}
+      current={current}
+      checkout={checkout}
+      disabledReason={disabledReason}
+    />
+  );
+  return (
+    <Screen header={<NavigationBar />} footer={footer}>
+      <ScrollBody
+        onRefresh={() => queryClient.refetchQueries({ type: "active" })}
+        style={{ gap: spacing.md }}
+      >
+        <PageTitle
+          title={t("plans.title")}
+          subtitle={t("plans.intro", { days: creditLifetimeDays })}
+        />
+        <PlanNotice subscription={subscription} checkout={checkout} />
+        <StoreUnavailableNotice />
+        <SegmentedControl
+          options={INTERVALS.map((value) => ({ value, label: t(`plans.intervals.${value}`) }))}
+          value={interval}
+          onChange={(value) => setSelectedPlan({ tier, interval: value })}
+        />
+        <Column role="radiogroup" aria-label={t("plans.title")} gap="sm">
+          {tiers.map((option) => (
+            <TierCard
+              key={option.tier}
+              plan={{ tier: option.tier, interval }}
+              storePlans={storePlans}
+              current={current}
+              isSelected={option.tier === tier}
+              onSelect={() => setSelectedPlan({ tier: option.tier, interval })}
+            />
+          ))}
+        </Column>
+        <StoreActions checkout={checkout} hasPlan={current !== null} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function StoreUnavailableNotice(): ReactNode {
+  const { t } = useTranslation();
+  const query = useStorePlansQuery();
+  if (!query.isError || query.data) return null;
+  return (
+    <Notice
+      icon={Store}
+      title={t("plans.unavailableTitle")}
+      message={t("plans.unavailableMessage")}
+    >
+      <TextButton label={t("common.retry")} onPress={query.refetch} />
+    </Notice>
+  );
+}
+
+function StoreActions({ checkout, hasPlan }: { checkout: Checkout; hasPlan: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useOfflineReason() !== undefined;
+  const isStoreAvailable = useStorePlansQuery().data !== undefined;
+  return (
+    <Row wrap justify="center" style={{ marginTop: -spacing.sm }}>
+      <Button
+        variant="plain"
+        isCompact
+        label={t("plans.restore")}
+        disabled={isOffline || !isStoreAvailable}
+        isLoading={checkout.pendingKind === "restore"}
+        onPress={() => checkout.sendRequest({ kind: "restore" })}
+      />
+      {hasPlan && (
+        <Button
+          variant="plain"
+          isCompact
+          label={t("plans.manage")}
+          disabled={isOffline}
+          isLoading={checkout.pendingKind === "manage"}
+          onPress={() => checkout.sendRequest({ kind: "manage" })}
+        />
+      )}
+    </Row>
+  );
+}
