@@ -35,7 +35,9 @@ export class UserStorage {
     return AsyncStorage.removeItem(this.keyPrefix + name);
   }
 
-  async removeItems(namePrefix = ""): Promise<void> {
-    await Promise.all(this.listItems(namePrefix).map(([name]) => this.removeItem(name)));
+  /** Removes the items whose name contains `namePart`, such as the ID of a deleted project. */
+  async removeItems(namePart = ""): Promise<void> {
+    const names = [...this.items.keys()].filter((name) => name.includes(namePart));
+    await Promise.all(names.map((name) => this.removeItem(name)));
   }
 }

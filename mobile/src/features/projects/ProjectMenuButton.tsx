@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { evictProject } from "@/core/api/cacheUpdates";
 import type { ProjectSummary } from "@/core/api/projects";
+import { useSession } from "@/core/auth";
 import {
   ConfirmSheet,
   IconButton,
@@ -24,6 +25,7 @@ interface ProjectMenuButtonProps {
 
 export function ProjectMenuButton({ project, onDeleted }: ProjectMenuButtonProps): ReactNode {
   const { t } = useTranslation();
+  const { storage } = useSession();
   const disabledReason = useOfflineReason();
   const menu = useSheet();
   const renameSheet = useSheet();
@@ -33,6 +35,7 @@ export function ProjectMenuButton({ project, onDeleted }: ProjectMenuButtonProps
   function finishDeletion(): void {
     onDeleted?.();
     evictProject(project.id);
+    void storage.removeItems(project.id);
   }
 
   return (
