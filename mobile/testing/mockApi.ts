@@ -13,6 +13,7 @@ const DEFAULT_ROUTES: MockRoutes = {
   "GET /health": { status: "ok" },
   "GET /client-config": CLIENT_CONFIG,
   "GET /credits": buildCredits(100),
+  "GET /subscription": { subscription: null },
   "GET /projects": buildPage(buildProject()),
   "GET /projects/project-1": buildProject(),
   "GET /projects/project-1/runs": buildPage(),

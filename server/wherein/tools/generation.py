@@ -1,5 +1,6 @@
 """Requests a validated, structured reply from the language model."""
 
+import asyncio
 import json
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
@@ -95,7 +96,7 @@ async def generate_reply(
         except ValidationError as error:
             problems = describe_validation_error(error)
         else:
-            problems = find_problems(reply) if find_problems else []
+            problems = await asyncio.to_thread(find_problems, reply) if find_problems else []
             if not problems:
                 return reply
         correction = TEMPLATES.get_template("prompts/correction.md.j2").render(

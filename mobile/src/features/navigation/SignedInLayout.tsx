@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { SessionContext, useSessionStore } from "@/core/auth";
 import { ClientConfigContext, useClientConfigQuery } from "@/core/config/clientConfig";
+import { useLanguageSync } from "@/features/account";
 import { useEditSync } from "@/features/editor";
 import { usePurchaseSync } from "@/features/plans";
 import { QueryFallback, Screen } from "@/shared/components";
@@ -41,6 +42,7 @@ export function SignedInLayout(): ReactNode {
 /** A separate component, so that sync state never re-renders the navigator. */
 function BackgroundSync(): ReactNode {
   useEditSync();
+  useLanguageSync();
   usePurchaseSync();
   return null;
 }
