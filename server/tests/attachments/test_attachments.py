@@ -2,6 +2,7 @@ from uuid import UUID
 
 import pytest
 
+from dev.samples.pdf import build_pdf
 from tests.support.attachments import build_drawing
 from wherein.attachments.sources import load_source_attachments
 
@@ -19,8 +20,9 @@ async def test_download_returns_the_original_bytes(account, upload_file):
     assert (await account.client.get(f"/attachments/{attachment['id']}")).content == content
 
 
-async def test_preview_of_a_png_is_a_jpeg(account, upload_file):
-    attachment = await upload_file(build_drawing())
+@pytest.mark.parametrize("content", [build_drawing(), build_pdf(["A hinge."])], ids=["png", "pdf"])
+async def test_preview_is_a_jpeg(account, upload_file, content):
+    attachment = await upload_file(content)
 
     response = await account.client.get(f"/attachments/{attachment['id']}/preview")
 

@@ -1,7 +1,6 @@
 import pytest
 
 from tests.support.files import build_docx
-from wherein.extraction.characters import normalize_text
 from wherein.extraction.word.reader import read_docx
 
 
@@ -17,4 +16,4 @@ def write_file(tmp_path):
 
 @pytest.fixture
 def read_body(write_file):
-    return lambda body, **parts: normalize_text(read_docx(write_file(build_docx(body, **parts))))
+    return lambda body, **parts: read_docx(write_file(build_docx(body, **parts)))

@@ -12,6 +12,7 @@ LONG_LINE = "A sleeve slides over the hinge and locks the"
     [
         ("The sleeve’s bore is 12 µm wider, at 20 °C.", "cp1252"),
         ("The sleeve’s bore is 12 µm wider, at 20 °C.", "utf-8-sig"),
+        ("Noël Gâté’s sleeve has a bore that is 12 µm wider at 20 °C.", "utf-8"),
         ("套筒滑过铰链后自动锁定，向后拉动即可折叠。", "gb18030"),
         ("套筒滑過鉸鏈後自動鎖定，向後拉動即可摺疊。", "big5"),
         ("슬리브가 힌지 위로 미끄러져 스스로 잠긴다.", "euc-kr"),

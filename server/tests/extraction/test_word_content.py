@@ -25,7 +25,7 @@ def test_default_word_template_is_numbered_through_its_list_style(write_file):
     document.add_paragraph("The arm of claim 1.", style="List Number")
     document.save(output)
 
-    assert read_docx(write_file(output.getvalue())) == "1. An arm.\n2. The arm of claim 1.\n"
+    assert read_docx(write_file(output.getvalue())) == "1. An arm.\n2. The arm of claim 1."
 
 
 def test_strict_open_xml_is_read(read_body):
@@ -93,8 +93,11 @@ def test_footnote_follows_the_body(read_body):
     assert read_body(body, footnotes=footnotes) == "Tested.[1]\n\n[1] For 5,000 cycles."
 
 
-def test_exponent_stays_distinct_from_its_base(read_body):
-    exponent = build_run("-3", '<w:vertAlign w:val="superscript"/>')
+@pytest.mark.parametrize(
+    "properties", ['<w:vertAlign w:val="superscript"/>', '<w:position w:val="8"/>']
+)
+def test_exponent_stays_distinct_from_its_base(read_body, properties):
+    exponent = build_run("-3", properties)
 
     assert read_body(f"<w:p>{build_run('10')}{exponent}</w:p>") == "10⁻³"
 

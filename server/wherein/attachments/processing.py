@@ -59,6 +59,7 @@ async def compute_outcome(context: AppContext, attachment: Attachment) -> Column
             "extracted_text": extraction.text,
             "character_count": len(extraction.text),
             "is_drawing": extraction.is_drawing,
+            "preview": extraction.preview or Attachment.preview,
         }
     except TimeoutError:
         logger.warning("Extraction of attachment %s reached its timeout", attachment.id)

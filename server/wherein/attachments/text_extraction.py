@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from wherein.extraction.characters import normalize_text
-from wherein.extraction.failures import ExtractionError, ExtractionFailure, enforce_limit
+from wherein.extraction.failures import ExtractionError, ExtractionFailure
 from wherein.extraction.images import recognize_image
 from wherein.extraction.pdf import PdfContent, read_pdf, recognize_pdf_page
 from wherein.extraction.plain_text import read_plain_text
@@ -21,6 +21,8 @@ from wherein.patent.languages import Language
 class Extraction:
     text: str
     is_drawing: bool = False
+    # An image gets its preview at upload instead.
+    preview: bytes | None = None
 
 
 async def recognize_scanned_pages(
@@ -47,21 +49,24 @@ async def recognize_scanned_pages(
     return page_texts
 
 
-async def finalize_text(text: str, may_be_empty: bool = False) -> str:
-    enforce_limit(ExtractionFailure.TOO_MUCH_TEXT, "character_count", len(text))
-    text = await asyncio.to_thread(normalize_text, text)
-    if not text and not may_be_empty:
+def require_text(text: str) -> str:
+    if not text:
         raise ExtractionError(ExtractionFailure.NO_TEXT, "document contains no text")
     return text
 
 
-async def extract_pdf_text(path: Path, language: Language, recognizer: TextRecognizer) -> str:
+def assemble_text(page_texts: list[str], form_text: str = "") -> str:
+    return normalize_text(f"{reflow_pages(page_texts)}\n\n{form_text}")
+
+
+async def extract_pdf(path: Path, language: Language, recognizer: TextRecognizer) -> Extraction:
     content = await PARSER_POOL.call_function(read_pdf, path)
     page_texts = await recognize_scanned_pages(path, content, language, recognizer)
-    text = await asyncio.to_thread(reflow_pages, page_texts)
-    # Scanned pages without text are drawing sheets.
-    may_be_empty = bool(content.scanned_page_indexes)
-    return await finalize_text(f"{text}\n\n{content.form_text}", may_be_empty)
+    text = await asyncio.to_thread(assemble_text, page_texts, content.form_text)
+    # Scanned pages without text are drawing sheets, which are no failure.
+    if not content.scanned_page_indexes:
+        require_text(text)
+    return Extraction(text, preview=content.preview)
 
 
 async def extract_text(
@@ -71,12 +76,10 @@ async def extract_text(
     match kind:
         case AttachmentKind.IMAGE:
             page = await OCR_POOL.call_function(recognize_image, path, language, recognizer)
-            text = await finalize_text(reflow_pages([page.text]), may_be_empty=True)
-            return Extraction(text, page.is_drawing)
+            return Extraction(assemble_text([page.text]), page.is_drawing)
         case AttachmentKind.PDF:
-            return Extraction(await extract_pdf_text(path, language, recognizer))
+            return await extract_pdf(path, language, recognizer)
         case AttachmentKind.DOCX:
-            text = await PARSER_POOL.call_function(read_docx, path)
+            return Extraction(require_text(await PARSER_POOL.call_function(read_docx, path)))
         case AttachmentKind.TXT:
-            text = await PARSER_POOL.call_function(read_plain_text, path)
-    return Extraction(await finalize_text(text))
+            return Extraction(require_text(await PARSER_POOL.call_function(read_plain_text, path)))

@@ -52,7 +52,7 @@ async def authorize_upload(
 def sanitize_filename(filename: str) -> str:
     # iOS and macOS decompose Hangul and kana in file names.
     filename = unicodedata.normalize("NFC", UNPRINTABLE_CHARACTER.sub("", filename))
-    return PureWindowsPath(filename).name.strip()[-MAX_FILENAME_LENGTH:] or "attachment"
+    return PureWindowsPath(filename).name.strip(" .")[-MAX_FILENAME_LENGTH:] or "attachment"
 
 
 async def convert_uploaded_image(content: bytes) -> ConvertedImage:

@@ -1,7 +1,9 @@
-"""Character-level cleanup that every format's text receives."""
+"""The length limit and the character cleanup that apply to the text of every format."""
 
 import re
 import unicodedata
+
+from wherein.extraction.failures import ExtractionFailure, enforce_limit
 
 CONTROL_CHARACTER = re.compile("[\x00-\x08\x0e-\x1f\x7f\xad\ud800-\udfff\ufeff\ufffe\uffff]")
 # PDF fonts often map a Han character to the identical-looking Kangxi radical, and "fi" to a
@@ -26,6 +28,7 @@ SYMBOL_FONT_TABLE = {
 
 
 def normalize_text(text: str) -> str:
+    enforce_limit(ExtractionFailure.TOO_MUCH_TEXT, "character_count", len(text))
     text = CONTROL_CHARACTER.sub("", text).translate(SYMBOL_FONT_TABLE)
     text = PRESENTATION_FORM.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
     text = "\n".join(line.rstrip() for line in text.splitlines())

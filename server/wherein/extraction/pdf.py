@@ -40,7 +40,7 @@ def render_page(page: pdfium.PdfPage, long_side: int, is_grayscale: bool) -> Ima
 
 def read_text_layer(page: pdfium.PdfPage) -> str:
     """Return an empty string for a text layer that does not map to Unicode."""
-    text: str = page.get_textpage().get_text_range().strip()
+    text: str = page.get_textpage().get_text_range().replace("\r\n", "\n").strip()
     unmapped_count = len(UNMAPPED_CHARACTER.findall(text))
     return "" if unmapped_count > MAX_UNMAPPED_SHARE * len(text) else text
 
@@ -72,9 +72,12 @@ def needs_ocr(page: pdfium.PdfPage, text: str) -> bool:
 def read_form_fields(path: Path) -> str:
     """The answers in a fillable form, such as an invention disclosure, are in no text layer."""
     # Few files have a form, and this import takes longer than reading a short PDF.
-    from pypdf import PdfReader
+    import pypdf
 
-    fields = PdfReader(path).get_fields() or {}
+    try:
+        fields = pypdf.PdfReader(path).get_fields() or {}
+    except pypdf.errors.PyPdfError:
+        raise ExtractionError(ExtractionFailure.FILE_DAMAGED, "form is unreadable") from None
     return "\n".join(
         f"{field.get('/TU', name)}: {str(field['/V']).removeprefix('/')}"
         for name, field in fields.items()
@@ -93,10 +96,13 @@ def read_document(path: Path) -> PdfContent:
         page.close()
     enforce_limit(ExtractionFailure.TOO_MANY_SCANNED_PAGES, "scanned pages", len(scanned_indexes))
     has_form = document.get_formtype() != pdfium.raw.FORMTYPE_NONE
+    form_text = read_form_fields(path) if has_form else ""
+    character_count = sum(map(len, page_texts)) + len(form_text)
+    enforce_limit(ExtractionFailure.TOO_MUCH_TEXT, "character_count", character_count)
     return PdfContent(
         page_texts=page_texts,
         scanned_page_indexes=scanned_indexes,
-        form_text=read_form_fields(path) if has_form else "",
+        form_text=form_text,
         preview=create_preview(render_page(document[0], PREVIEW_LONG_SIDE, is_grayscale=False)),
     )
 

@@ -45,4 +45,6 @@ def execute_call() -> object:
 if __name__ == "__main__":
     restrict_process()
     configure_logging()
+    # pypdf's warnings quote the content of the file.
+    logging.getLogger("pypdf").setLevel(logging.CRITICAL)
     pickle.dump(execute_call(), sys.stdout.buffer)

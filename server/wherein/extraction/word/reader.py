@@ -5,7 +5,7 @@ from zipfile import BadZipFile, ZipFile
 from lxml import etree
 
 from wherein.core.limits import MEGABYTE
-from wherein.extraction.characters import SYMBOL_FONT_OFFSET
+from wherein.extraction.characters import SYMBOL_FONT_OFFSET, normalize_text
 from wherein.extraction.failures import ExtractionError, ExtractionFailure, enforce_limit
 from wherein.extraction.word.equations import MATH_STRUCTURES, format_structure
 from wherein.extraction.word.numbering import ListNumbering
@@ -37,6 +37,15 @@ SCRIPT_TABLES = {
     "superscript": str.maketrans("0123456789+-−", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻"),
     "subscript": str.maketrans("0123456789+-−", "₀₁₂₃₄₅₆₇₈₉₊₋₋"),
 }
+# LibreOffice can write a superscript as an offset from the baseline, in half-points.
+MIN_SCRIPT_OFFSET = 6
+
+
+def get_alignment(run: Element) -> str:
+    offset = get_value(run, "rPr/position") or ""
+    if offset.isdigit() and int(offset) >= MIN_SCRIPT_OFFSET:
+        return "superscript"
+    return get_value(run, "rPr/vertAlign") or "baseline"
 
 
 def read_symbol(element: Element) -> str:
@@ -63,7 +72,7 @@ class DocumentReader:
             f"[{number}] {self.read_children(note).strip()}"
             for number, note in enumerate(tuple(self.cited_notes), start=1)
         ]
-        return "\n".join([body, *notes])
+        return normalize_text("\n".join([body, *notes]))
 
     def read_children(self, element: Element) -> str:
         return "".join(map(self.read_element, element))
@@ -103,8 +112,7 @@ class DocumentReader:
     def read_run(self, run: Element) -> str:
         if is_enabled(run, "rPr/vanish"):
             return ""
-        table = SCRIPT_TABLES.get(get_value(run, "rPr/vertAlign") or "", {})
-        return self.read_children(run).translate(table)
+        return self.read_children(run).translate(SCRIPT_TABLES.get(get_alignment(run), {}))
 
     def read_paragraph(self, paragraph: Element) -> str:
         leading_text, self.pending_text = self.pending_text, ""

@@ -2,7 +2,7 @@
 
 import re
 
-from PIL import Image, ImageDraw, ImageOps
+from PIL import Image, ImageOps
 
 Box = tuple[int, int, int, int]
 
@@ -52,9 +52,10 @@ def has_horizontal_lines(sample: Image.Image) -> bool:
     return 0 < max(list_line_heights(sample), default=0) <= MAX_LINE_HEIGHT
 
 
-def erase_box(page: Image.Image, box: Box) -> Image.Image:
+def erase_boxes(page: Image.Image, *boxes: Box) -> Image.Image:
     result = page.copy()
-    result.paste(255, box)
+    for box in boxes:
+        result.paste(255, box)
     return result
 
 
@@ -64,8 +65,8 @@ def split_columns(page: Image.Image) -> list[Image.Image]:
         center = sum(gutter.span()) // 2
         if not 0.4 * page.width < center < 0.6 * page.width:
             continue
-        left = erase_box(page, (center, 0, page.width, page.height))
-        right = erase_box(page, (0, 0, center, page.height))
+        left = erase_boxes(page, (center, 0, page.width, page.height))
+        right = erase_boxes(page, (0, 0, center, page.height))
         if all(len(list_line_heights(side)) >= MIN_COLUMN_LINE_COUNT for side in (left, right)):
             return [left, right]
     return [page]
@@ -73,9 +74,6 @@ def split_columns(page: Image.Image) -> list[Image.Image]:
 
 def measure_ink_share(page: Image.Image, boxes: list[Box]) -> float:
     """Return the share of the page's ink that lies inside `boxes`."""
-    ink_mask = create_ink_mask(page)
-    total_count = ink_mask.histogram()[255]
-    canvas = ImageDraw.Draw(ink_mask)
-    for box in boxes:
-        canvas.rectangle(box, fill=0)
-    return 1 - ink_mask.histogram()[255] / total_count if total_count else 0
+    total_count = create_ink_mask(page).histogram()[255]
+    outside_count = create_ink_mask(erase_boxes(page, *boxes)).histogram()[255]
+    return 1 - outside_count / total_count if total_count else 0

@@ -10,7 +10,7 @@ from wherein.integrations.tesseract.command import (
     recognize_lines,
 )
 from wherein.integrations.tesseract.detection import MODELS, detect_page
-from wherein.integrations.tesseract.ink import measure_ink_share, split_columns
+from wherein.integrations.tesseract.ink import erase_boxes, measure_ink_share, split_columns
 from wherein.integrations.tesseract.preprocessing import prepare_page
 from wherein.integrations.text_recognizer import RecognizedPage
 from wherein.patent.languages import Language
@@ -19,9 +19,11 @@ from wherein.patent.languages import Language
 MIN_LINE_CONFIDENCE = 45
 # A page is text when it has this much prose, in Latin character widths, or almost no other ink.
 MIN_PROSE_WIDTH = 500
-MIN_PROSE_LINE_WIDTH = 35
+MIN_PROSE_LINE_WIDTH = 30
+LETTERS = re.compile(r"[^\W\d_]{2,}")
 MIN_TEXT_INK_SHARE = 0.8
 
+MIN_CAPTION_CONFIDENCE = 65
 MIN_LABEL_CONFIDENCE = 80
 # Hatching and leader lines are read confidently as "|", "I", "一" or "0".
 LABEL_CONTENT = re.compile(r"[A-Za-z]{3}|\d{2}|[^\W\x00-\x7f一二三ー]{2}")
@@ -31,10 +33,14 @@ def list_missing_models() -> list[str]:
     return sorted({"osd", *MODELS.values()} - set(list_installed_models()))
 
 
+def join_models(*languages: Language) -> str:
+    return "+".join(MODELS[language] for language in dict.fromkeys(languages))
+
+
 def choose_models(language: Language, hint: Language) -> str:
     # The Korean model cannot read Latin words, and a mostly English page may be bilingual.
     second_language = {Language.KO: Language.EN, Language.EN: hint}.get(language, language)
-    return "+".join(dict.fromkeys([MODELS[language], MODELS[second_language]]))
+    return join_models(language, second_language)
 
 
 def read_text_lines(page: Image, language: Language, models: str) -> list[Line]:
@@ -50,7 +56,8 @@ def read_text_lines(page: Image, language: Language, models: str) -> list[Line]:
     return [line for line in lines if line.confidence >= MIN_LINE_CONFIDENCE]
 
 
-def read_labels(page: Image, models: str) -> list[Line]:
+def read_labels(page: Image, language: Language) -> list[Line]:
+    models = join_models(language, Language.EN)
     return [
         line
         for line in recognize_lines(page, models, Segmentation.SPARSE)
@@ -58,12 +65,23 @@ def read_labels(page: Image, models: str) -> list[Line]:
     ]
 
 
+def is_prose(line: Line) -> bool:
+    return measure_width("".join(LETTERS.findall(line.text))) >= MIN_PROSE_LINE_WIDTH
+
+
 def is_text_page(page: Image, lines: list[Line]) -> bool:
-    lines = [line for line in lines if LABEL_CONTENT.search(line.text)]
-    widths = [measure_width(line.text) for line in lines]
-    if sum(width for width in widths if width >= MIN_PROSE_LINE_WIDTH) >= MIN_PROSE_WIDTH:
+    if sum(measure_width(line.text) for line in lines if is_prose(line)) >= MIN_PROSE_WIDTH:
         return True
-    return measure_ink_share(page, [line.box for line in lines]) >= MIN_TEXT_INK_SHARE
+    boxes = [line.box for line in lines if LABEL_CONTENT.search(line.text)]
+    return measure_ink_share(page, boxes) >= MIN_TEXT_INK_SHARE
+
+
+def read_drawing(page: Image, language: Language, text_lines: list[Line]) -> list[Line]:
+    """Return the prose among `text_lines`, then the labels on the rest of the page."""
+    prose = [
+        line for line in text_lines if is_prose(line) and line.confidence >= MIN_CAPTION_CONFIDENCE
+    ]
+    return prose + read_labels(erase_boxes(page, *(line.box for line in prose)), language)
 
 
 class TesseractRecognizer:
@@ -75,5 +93,5 @@ class TesseractRecognizer:
         lines = read_text_lines(page, detection.language, models)
         is_drawing = not is_text_page(page, lines)
         if is_drawing:
-            lines = read_labels(page, models)
+            lines = read_drawing(page, detection.language, lines)
         return RecognizedPage("\n".join(line.text for line in lines), is_drawing)
