@@ -19,19 +19,24 @@ export type ChoicePrompt = <Choice extends string>(
   labels: Record<Choice, string>,
 ) => Promise<Choice | null>;
 
+const APPROVAL_DELAY_SECONDS = 10;
+
 const PURCHASE_CHOICES = {
   purchased: "Complete the purchase",
-  pending: "Wait for approval",
+  pending: `Approve it in ${APPROVAL_DELAY_SECONDS} seconds`,
   failed: "Decline the payment",
 };
 
-const MANAGEMENT_CHOICES = {
+const SUBSCRIPTION_CHANGES = {
   cancel: "Turn off auto-renew",
   resume: "Pay and turn on auto-renew",
   fail_payment: "Fail the renewal payment",
   expire: "End the plan now",
   refund: "Refund the purchase",
 };
+
+const MANAGEMENT_CHOICES = { ...SUBSCRIPTION_CHANGES, outage: "Be unavailable at the next visit" };
+const OUTAGE_KEY = "fake-billing-outage";
 
 /** Each address has its own store account, which outlives the deletion of the app's account. */
 function getCustomer(): string {
@@ -49,6 +54,10 @@ export class FakeBilling implements BillingService {
   constructor(private readonly requestChoice: ChoicePrompt) {}
 
   async getPlans(): Promise<StorePlan[]> {
+    if (await AsyncStorage.getItem(OUTAGE_KEY)) {
+      await AsyncStorage.removeItem(OUTAGE_KEY);
+      throw new Error("FakeBilling simulates one failed request");
+    }
     const [{ regionCode, languageTag }] = getLocales();
     return listFakePlans(regionCode, languageTag);
   }
@@ -58,6 +67,9 @@ export class FakeBilling implements BillingService {
     const choice = await this.requestChoice(message, PURCHASE_CHOICES);
     if (choice === "failed") throw new Error("FakeBilling declined the payment");
     if (choice === "purchased") await this.emitEvent({ tier, interval });
+    if (choice === "pending") {
+      setTimeout(() => void this.emitEvent({ tier, interval }), APPROVAL_DELAY_SECONDS * 1_000);
+    }
     return choice ?? "cancelled";
   }
 
@@ -68,7 +80,8 @@ export class FakeBilling implements BillingService {
 
   async manage(): Promise<void> {
     const choice = await this.requestChoice("Change the subscription.", MANAGEMENT_CHOICES);
-    if (choice) await this.emitEvent(choice);
+    if (choice === "outage") await AsyncStorage.setItem(OUTAGE_KEY, "true");
+    else if (choice) await this.emitEvent(choice);
   }
 
   onEntitlementChange(listener: EntitlementListener): () => void {
@@ -76,7 +89,7 @@ export class FakeBilling implements BillingService {
     return () => void this.listeners.delete(listener);
   }
 
-  private async emitEvent(action: Plan | keyof typeof MANAGEMENT_CHOICES): Promise<void> {
+  private async emitEvent(action: Plan | keyof typeof SUBSCRIPTION_CHANGES): Promise<void> {
     const token = JSON.stringify({ id: randomUUID(), customer: getCustomer(), action });
     await AsyncStorage.setItem(getStorageKey(), token);
     this.notifyListeners(token);

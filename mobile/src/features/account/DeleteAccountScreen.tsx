@@ -62,6 +62,7 @@ export function DeleteAccountScreen(): ReactNode {
         <SubscriptionWarning />
         <TextField
           label={t("account.deletion.label", { word })}
+          placeholder={word}
           value={typedWord}
           onChangeText={setTypedWord}
           autoCapitalize="characters"

@@ -4,19 +4,26 @@ import { useTranslation } from "react-i18next";
 import type { Plan, Subscription } from "@/core/api/subscription";
 import { useClientConfig } from "@/core/config/clientConfig";
 import { i18n } from "@/core/i18n";
-import { Button, DisabledReason, InlineError, Text } from "@/shared/components";
+import { Button, DisabledReason, InlineError, Text, useOfflineReason } from "@/shared/components";
 import { formatDate } from "@/shared/format";
 
+import { useStorePlansQuery } from "./hooks";
 import { LegalLinks } from "./LegalLinks";
-import { getMonthlyCredits, getPlanAction, isSamePlan, type PlanAction } from "./rules";
+import {
+  findStorePlan,
+  getMonthlyCredits,
+  getPlanAction,
+  isSamePlan,
+  type PlanAction,
+} from "./rules";
 import type { Checkout } from "./useCheckout";
+
+const PURCHASE_ACTIONS: PlanAction[] = ["subscribe", "upgrade", "changeAtRenewal", "keep"];
 
 interface CheckoutFooterProps {
   plan: Plan;
-  price: string | undefined;
   current: Subscription | null;
   checkout: Checkout;
-  disabledReason: string | undefined;
 }
 
 function formatAction(action: PlanAction, plan: Plan, current: Subscription | null): string {
@@ -27,48 +34,59 @@ function formatAction(action: PlanAction, plan: Plan, current: Subscription | nu
   return i18n.t(`plans.actions.${action}`, { tier: i18n.t(`plans.tiers.${plan.tier}`) });
 }
 
-export function CheckoutFooter({
-  plan,
-  price,
-  current,
-  checkout,
-  disabledReason,
-}: CheckoutFooterProps): ReactNode {
+function useStoreDisabledReason({ plan, current }: CheckoutFooterProps): string | undefined {
   const { t } = useTranslation();
-  const config = useClientConfig();
-  const action = getPlanAction(config, current, plan);
-  const isManagedInStore = action === "resume" || action === "updatePayment";
-  const renewal = t(`plans.renewalTerms.${plan.interval}`, { price });
-  const terms =
-    current && (action === "upgrade" || action === "changeAtRenewal" || action === "none")
-      ? t(`plans.changeTerms.${action}`, {
-          renewal,
-          credits: getMonthlyCredits(config, plan.tier),
-          date: formatDate(current.currentPeriodEnd),
-        })
-      : renewal;
+  const { data: storePlans = [], isPending, isError } = useStorePlansQuery();
+  const storePlan = findStorePlan(storePlans, plan);
+  if (isPending) return t("plans.disabled.loading");
+  if (isError || !storePlan) return t("plans.disabled.unavailable");
+  // A purchase in this device's store would be a second subscription.
+  const isFromOtherStore = current && current.store !== storePlan.store;
+  return isFromOtherStore ? t(`plans.disabled.${current.store}`) : undefined;
+}
+
+export function CheckoutFooter(props: CheckoutFooterProps): ReactNode {
+  const { plan, current, checkout } = props;
+  const { t } = useTranslation();
+  const action = getPlanAction(useClientConfig(), current, plan);
+  const isPurchase = PURCHASE_ACTIONS.includes(action);
+  const storeReason = useStoreDisabledReason(props);
+  const purchaseReason = checkout.isDelayed ? t("plans.disabled.unconfirmed") : storeReason;
+  const disabledReason = useOfflineReason() ?? (isPurchase ? purchaseReason : undefined);
+  const isRestoreEmpty = checkout.outcome === "nothingToRestore";
   return (
     <>
-      <InlineError
-        error={
-          checkout.outcome === "nothingToRestore" ? t("plans.nothingToRestore") : checkout.error
-        }
-      />
+      <InlineError error={isRestoreEmpty ? t("plans.nothingToRestore") : checkout.error} />
       <Button
         label={formatAction(action, plan, current)}
-        disabled={action === "none" || !price || !!disabledReason}
+        disabled={action === "none" || !!disabledReason}
         isLoading={checkout.pendingKind === "purchase"}
         onPress={() =>
-          checkout.sendRequest(isManagedInStore ? { kind: "manage" } : { kind: "purchase", plan })
+          checkout.sendRequest(isPurchase ? { kind: "purchase", plan } : { kind: "manage" })
         }
       />
       <DisabledReason reason={disabledReason} />
-      {!disabledReason && !!price && (
-        <Text variant="footnote" color="textMuted" align="center">
-          {terms}
-        </Text>
-      )}
+      {!disabledReason && <RenewalTerms {...props} action={action} />}
       <LegalLinks />
     </>
+  );
+}
+
+function RenewalTerms({
+  plan,
+  current,
+  action,
+}: CheckoutFooterProps & { action: PlanAction }): ReactNode {
+  const { t } = useTranslation();
+  const credits = getMonthlyCredits(useClientConfig(), plan.tier);
+  const storePlan = findStorePlan(useStorePlansQuery().data ?? [], plan);
+  if (!storePlan) return null;
+  const renewal = t(`plans.renewalTerms.${plan.interval}`, { price: storePlan.formattedPrice });
+  const date = current && formatDate(current.currentPeriodEnd);
+  const hasStartDate = action === "upgrade" || action === "changeAtRenewal" || action === "none";
+  return (
+    <Text variant="footnote" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+      {hasStartDate ? t(`plans.changeTerms.${action}`, { renewal, credits, date }) : renewal}
+    </Text>
   );
 }

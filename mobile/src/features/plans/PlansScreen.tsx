@@ -7,7 +7,6 @@ import { queryClient } from "@/core/api";
 import type { Plan, Subscription } from "@/core/api/subscription";
 import { useClientConfig } from "@/core/config/clientConfig";
 import { navigateBack } from "@/core/navigation";
-import type { StorePlan } from "@/core/services/billing";
 import { spacing } from "@/core/theme";
 import {
   Button,
@@ -27,7 +26,7 @@ import {
 import { CheckoutFooter } from "./CheckoutFooter";
 import { useStorePlansQuery, useSubscriptionQuery } from "./hooks";
 import { PlanNotice } from "./PlanNotice";
-import { excludeExpired, findStorePlan, isSamePlan } from "./rules";
+import { excludeExpired, isSamePlan } from "./rules";
 import { TierCard } from "./TierCard";
 import { type Checkout, useCheckout } from "./useCheckout";
 
@@ -54,22 +53,6 @@ function useReturnAfterPurchase({ outcome }: Checkout, current: Subscription | n
   }, [returnAfterPurchase, hasStarted]);
 }
 
-function usePurchaseDisabledReason(
-  checkout: Checkout,
-  current: Subscription | null,
-  storePlan: StorePlan | undefined,
-): string | undefined {
-  const { t } = useTranslation();
-  const offlineReason = useOfflineReason();
-  const { isPending } = useStorePlansQuery();
-  if (offlineReason) return offlineReason;
-  if (checkout.isDelayed) return t("plans.disabled.unconfirmed");
-  if (!storePlan) return isPending ? t("plans.disabled.loading") : t("plans.disabled.unavailable");
-  // A purchase in this device's store would be a second subscription.
-  const isFromOtherStore = current && current.store !== storePlan.store;
-  return isFromOtherStore ? t(`plans.disabled.${current.store}`) : undefined;
-}
-
 function LoadedPlans({ subscription }: { subscription: Subscription | null }): ReactNode {
   const { t } = useTranslation();
   const { creditLifetimeDays, tiers } = useClientConfig();
@@ -78,19 +61,9 @@ function LoadedPlans({ subscription }: { subscription: Subscription | null }): R
   const current = excludeExpired(subscription);
   const [selectedPlan, setSelectedPlan] = useState<Plan>();
   const { tier, interval } = selectedPlan ?? current?.renewal ?? subscription ?? DEFAULT_PLAN;
-  const storePlan = findStorePlan(storePlans, { tier, interval });
-  const disabledReason = usePurchaseDisabledReason(checkout, current, storePlan);
   useReturnAfterPurchase(checkout, current);
 
-  const footer = (
-    <CheckoutFooter
-      plan={{ tier, interval }}
-      price={storePlan?.formattedPrice}
-      current={current}
-      checkout={checkout}
-      disabledReason={disabledReason}
-    />
-  );
+  const footer = <CheckoutFooter plan={{ tier, interval }} current={current} checkout={checkout} />;
   return (
     <Screen header={<NavigationBar />} footer={footer}>
       <ScrollBody
@@ -129,7 +102,7 @@ function LoadedPlans({ subscription }: { subscription: Subscription | null }): R
 function StoreUnavailableNotice(): ReactNode {
   const { t } = useTranslation();
   const query = useStorePlansQuery();
-  if (!query.isError || query.data) return null;
+  if (!query.isError) return null;
   return (
     <Notice
       icon={Store}
@@ -144,7 +117,7 @@ function StoreUnavailableNotice(): ReactNode {
 function StoreActions({ checkout, hasPlan }: { checkout: Checkout; hasPlan: boolean }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useOfflineReason() !== undefined;
-  const isStoreAvailable = useStorePlansQuery().data !== undefined;
+  const isStoreAvailable = useStorePlansQuery().isSuccess;
   return (
     <Row wrap justify="center" style={{ marginTop: -spacing.sm }}>
       <Button

@@ -37,17 +37,19 @@ async function callStore(billing: BillingService, request: StoreRequest): Promis
 export function useCheckout(): Checkout {
   const { t } = useTranslation();
   const { billing } = useServices();
-  const { unconfirmedCount, isDelayed, refusal } = usePurchaseSyncState();
+  const { unconfirmedCount, isDelayed, refusal, confirmedAt } = usePurchaseSyncState();
   const mutation = useMutation({
     mutationFn: (request: StoreRequest) => callStore(billing, request),
     onMutate: () => usePurchaseSyncState.setState({ refusal: null }),
   });
   const isWaiting = mutation.isPending || (unconfirmedCount > 0 && !isDelayed);
+  const isApproved = mutation.data === "pending" && confirmedAt > mutation.submittedAt;
+  const outcome = isApproved ? "purchased" : mutation.data;
   return {
     sendRequest: mutation.mutate,
     pendingKind: isWaiting ? mutation.variables?.kind : undefined,
     isDelayed,
-    outcome: unconfirmedCount === 0 && !refusal ? mutation.data : undefined,
+    outcome: unconfirmedCount === 0 && !refusal ? outcome : undefined,
     error: mutation.isError ? t(`plans.failures.${mutation.variables.kind}`) : refusal,
   };
 }

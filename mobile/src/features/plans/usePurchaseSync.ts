@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { create } from "zustand";
 
-import { ApiError, hasErrorCode, queryClient, queryKeys } from "@/core/api";
-import { reportPurchase, type StorePurchase } from "@/core/api/subscription";
+import { ApiError, queryClient, queryKeys } from "@/core/api";
+import { reportPurchase, type StorePurchase, type Subscription } from "@/core/api/subscription";
 import { type Session, useSession, useSessionStore } from "@/core/auth";
 import { useServices } from "@/core/services";
 
@@ -18,12 +18,15 @@ interface PurchaseSyncState {
   isDelayed: boolean;
   /** Why the server refused the latest purchase. */
   refusal: Error | null;
+  /** When the server last confirmed a purchase, in epoch milliseconds. */
+  confirmedAt: number;
 }
 
 export const usePurchaseSyncState = create<PurchaseSyncState>(() => ({
   unconfirmedCount: 0,
   isDelayed: false,
   refusal: null,
+  confirmedAt: 0,
 }));
 
 function getItemName({ store, token }: StorePurchase): string {
@@ -39,19 +42,28 @@ function publishState({ storage }: Session, refusal: Error | null): void {
   }));
 }
 
+/** A retry outlives its session, and must not act for the user who signs in next. */
+function isCurrentSession(session: Session): boolean {
+  return useSessionStore.getState().session === session;
+}
+
 /** Resolves to null once the server has confirmed the purchase, or to its final refusal. */
 async function confirmPurchase(session: Session, purchase: StorePurchase): Promise<Error | null> {
-  if (useSessionStore.getState().session !== session) {
-    throw new Error("the session that made the purchase has ended");
-  }
+  if (!isCurrentSession(session)) throw new Error("the session that made the purchase has ended");
+  let subscription: Subscription | null;
   try {
-    queryClient.setQueryData(queryKeys.subscription, await reportPurchase(purchase));
+    subscription = await reportPurchase(purchase);
   } catch (error) {
-    if (FINAL_ERROR_CODES.some((code) => hasErrorCode(error, code))) return error as ApiError;
-    usePurchaseSyncState.setState({ isDelayed: true });
+    if (error instanceof ApiError && FINAL_ERROR_CODES.includes(error.code)) return error;
+    if (isCurrentSession(session)) usePurchaseSyncState.setState({ isDelayed: true });
     throw error;
   }
+  if (!isCurrentSession(session)) return null;
+  // Returning from the store starts a refetch, whose answer can predate the purchase.
+  await queryClient.cancelQueries({ queryKey: queryKeys.subscription });
+  queryClient.setQueryData(queryKeys.subscription, subscription);
   await queryClient.invalidateQueries({ queryKey: queryKeys.credits, refetchType: "all" });
+  usePurchaseSyncState.setState({ confirmedAt: Date.now() });
   return null;
 }
 
@@ -67,7 +79,7 @@ export function usePurchaseSync(): void {
     retryDelay: (failureCount) => Math.min(1_000 * 2 ** failureCount, MAX_RETRY_DELAY_MS),
     onSuccess: (refusal, purchase) => {
       void session.storage.removeItem(getItemName(purchase));
-      publishState(session, refusal);
+      if (isCurrentSession(session)) publishState(session, refusal);
     },
   });
 
