@@ -59,10 +59,11 @@ async def test_only_advice_to_publish_warns_that_it_gives_up_patent_rights():
     assert "gives up your own patent rights" in publication.publication_warning
 
 
-async def test_deadline_from_the_model_is_corrected_by_a_retry():
+@pytest.mark.parametrize("period", ["12-month", "5-year"], ids=["invented", "in the description"])
+async def test_period_in_jurisdiction_advice_is_corrected_by_a_retry(period):
     def state_deadline(reply, request):
         if not is_retry(request):
-            reply["headline"] = "Use the 12-month grace period"
+            reply["headline"] = f"Use the {period} grace period"
 
     model = ScriptedModel(strategy_jurisdiction=state_deadline)
 

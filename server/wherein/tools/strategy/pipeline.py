@@ -40,15 +40,17 @@ JURISDICTION_PROMPT = Prompt("strategy", "jurisdiction", JurisdictionReply)
 ReplyCheck = Callable[[BaseModel], list[str]]
 
 
-def create_strategy_check(source: str, language: Language) -> ReplyCheck:
+def create_strategy_check(
+    source: str, language: Language, allowed_periods: dict[str, str]
+) -> ReplyCheck:
     check_reply = create_reply_check(source, language, excluded_fields=["disclosure_quote"])
-    supplied_periods = find_periods(source)
-    return lambda reply: check_reply(reply) + find_unsupplied_periods(reply, supplied_periods)
+    return lambda reply: check_reply(reply) + find_unsupplied_periods(reply, allowed_periods)
 
 
 async def advise_on_office(
-    context: ToolContext, office: Office, framing: FramingReply, check_reply: ReplyCheck
+    context: ToolContext, office: Office, framing: FramingReply, source: str
 ) -> JurisdictionNotes:
+    """Allow no period at all: in this advice, even one from `source` would read as law."""
     locale = LOCALES[context.output_language]
     rules = list_filing_rules(office, locale)
     reply = await generate_reply(
@@ -56,7 +58,7 @@ async def advise_on_office(
         JURISDICTION_PROMPT,
         {"office": office, "framing": framing},
         variables={"office": office, "rules": rules},
-        find_problems=check_reply,
+        find_problems=create_strategy_check(source, context.output_language, allowed_periods={}),
     )
     return JurisdictionNotes(
         office=office,
@@ -100,7 +102,7 @@ async def run_strategy(tool_input: StrategyInput, context: ToolContext) -> Strat
     locale = LOCALES[context.output_language]
     offices = [office for office in Office if office in tool_input.jurisdictions]
     source = join_source_text(tool_input.description, context)
-    check_reply = create_strategy_check(source, context.output_language)
+    check_reply = create_strategy_check(source, context.output_language, find_periods(source))
     images = list_drawings(context)
     data = {"description": tool_input.description, "attachments": list_attachment_texts(context)}
 
@@ -111,7 +113,7 @@ async def run_strategy(tool_input: StrategyInput, context: ToolContext) -> Strat
     portfolio_step = generate_reply(
         context, PORTFOLIO_PROMPT, portfolio_data, images=images, find_problems=check_reply
     )
-    office_steps = [advise_on_office(context, office, framing, check_reply) for office in offices]
+    office_steps = [advise_on_office(context, office, framing, source) for office in offices]
     portfolio_reply, *notes = await run_stage(
         context, Stage.WRITING, [portfolio_step, *office_steps]
     )
