@@ -14,16 +14,15 @@ test("discovery form and result @main", async ({ page, t, account, sample, captu
   await expect(page.getByText(t("discovery.form.noMatchTitle"))).toBeVisible();
   await captureScreen("discovery-picker-no-match");
 
-  const runButton = page.getByRole("button", { name: t("common.credits", { count: 5 }) });
   await page.getByRole("searchbox").fill("14");
   await page.getByRole("radio").click();
-  await runButton.click();
+  await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByText(t("discovery.form.incomplete"))).toBeVisible();
   await captureScreen("discovery-form-incomplete");
 
   await page.getByRole("button", { name: t("discovery.worsening") }).click();
   await page.getByRole("radio").first().click();
-  await runButton.click();
+  await page.getByRole("button", { name: t("common.credits", { count: 5 }) }).click();
   await page.getByRole("button", { name: t("runs.tools.discovery.start") }).click();
   await expect(page.getByRole("listitem")).toHaveCount(5);
   await captureScreen("discovery-result");

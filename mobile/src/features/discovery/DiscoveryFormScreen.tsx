@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { type Control, useController } from "react-hook-form";
+import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as z from "zod/mini";
 
 import type { ToolInput } from "@/core/api/runs";
 import { useClientConfig } from "@/core/config/clientConfig";
 import { AttachmentsRow, OutputLanguageRow, ToolFormScreen, useToolForm } from "@/features/runs";
-import { Column, FormTextField, InlineError, SectionTitle, Text } from "@/shared/components";
+import { FormTextField, SectionTitle, Text } from "@/shared/components";
 import { createTextSchema } from "@/shared/validation";
 
 import { ParameterPicker } from "./ParameterPicker";
@@ -31,14 +31,10 @@ export function DiscoveryFormScreen(): ReactNode {
     tool: "discovery",
     schema: z.object({
       problemStatement: createTextSchema({ min: 1, max: maxDescriptionLength }),
-      contradiction: z
-        .object({ improving: z.nullable(z.number()), worsening: z.nullable(z.number()) })
-        .check(
-          z.refine(
-            ({ improving, worsening }) => (improving === null) === (worsening === null),
-            t("discovery.form.incomplete"),
-          ),
-        ),
+      contradiction: z.object({
+        improving: z.nullable(z.number()),
+        worsening: z.nullable(z.number()),
+      }),
     }),
     getInitialFields: (input): DiscoveryFields => ({
       problemStatement: input.problemStatement ?? "",
@@ -47,8 +43,14 @@ export function DiscoveryFormScreen(): ReactNode {
     descriptionField: "problemStatement",
   });
   const { control } = form.fields;
+  const { improving, worsening } = useWatch({ control, name: "contradiction" });
+  const hasOnlyOneParameter = (improving === null) !== (worsening === null);
   return (
-    <ToolFormScreen form={form} buildInput={buildInput}>
+    <ToolFormScreen
+      form={form}
+      buildInput={buildInput}
+      disabledReason={hasOnlyOneParameter ? t("discovery.form.incomplete") : undefined}
+    >
       <FormTextField
         control={control}
         name="problemStatement"
@@ -66,16 +68,13 @@ export function DiscoveryFormScreen(): ReactNode {
 
 function ContradictionField({ control }: { control: Control<DiscoveryFields> }): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: "contradiction" });
+  const { field } = useController({ control, name: "contradiction" });
   return (
     <>
       <SectionTitle title={t("discovery.contradiction")} detail={t("discovery.form.optional")} />
-      <Column gap="xs">
-        <Text variant="caption" color="textMuted">
-          {t("discovery.form.contradictionHint")}
-        </Text>
-        <InlineError error={fieldState.error?.message} />
-      </Column>
+      <Text variant="caption" color="textMuted">
+        {t("discovery.form.contradictionHint")}
+      </Text>
       {(["improving", "worsening"] as const).map((side) => (
         <ParameterPicker
           key={side}

@@ -69,13 +69,13 @@ it("sends the selected contradiction", async () => {
   ]);
 });
 
-it("refuses a contradiction with one parameter", async () => {
+it("disables Run while the contradiction has one parameter", async () => {
   await openForm();
+
   await selectParameter(/^Improve/, /Strength/);
 
-  await pressButton(/^Run/);
-
-  expect(await screen.findByRole("alert")).toHaveTextContent(/Choose both sides/);
+  expect(screen.getByText(/Choose both sides/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Run/ })).toBeDisabled();
 });
 
 it("clears a selected parameter", async () => {
@@ -85,7 +85,7 @@ it("clears a selected parameter", async () => {
   await pressButton(/^Improve/);
   await pressButton("Clear selection");
 
-  expect(await screen.findByRole("button", { name: /^Improve\s*Choose/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /^Improve/ })).toHaveTextContent(/Choose/);
 });
 
 it("loads the parameters on retry after a failure", async () => {

@@ -4,10 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/core/api";
 import type { Language } from "@/core/i18n";
+import { spacing } from "@/core/theme";
 import {
   BulletList,
   Card,
   Column,
+  DisclaimerBanner,
   LabeledBlock,
   ListRow,
   Note,
@@ -27,6 +29,12 @@ interface JurisdictionRowProps {
 export function JurisdictionRow({ notes, rulesNote, language }: JurisdictionRowProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useSheet();
+  // The sheet is tall enough to cover the screen's own banner.
+  const disclaimer = (
+    <Column style={{ marginHorizontal: -spacing.page }}>
+      <DisclaimerBanner tool="strategy" />
+    </Column>
+  );
   return (
     <>
       <ListRow
@@ -36,7 +44,7 @@ export function JurisdictionRow({ notes, rulesNote, language }: JurisdictionRowP
         hasChevron
         onPress={sheet.open}
       />
-      <Sheet controller={sheet} title={notes.name}>
+      <Sheet controller={sheet} title={notes.name} header={disclaimer}>
         <SectionTitle title={t("strategy.advice")} />
         <Card>
           <Text variant="document" isBold language={language}>

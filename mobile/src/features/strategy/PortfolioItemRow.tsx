@@ -18,7 +18,6 @@ import {
   Touchable,
   useSheet,
 } from "@/shared/components";
-import { joinDetails } from "@/shared/text";
 
 export type PortfolioLayer = keyof Schemas["Portfolio"];
 
@@ -54,18 +53,18 @@ export function PortfolioItemRow({ item, layer, language }: PortfolioItemProps):
         <Icon icon={ChevronRight} size={18} color="textMuted" />
       </Touchable>
       <Sheet controller={sheet} title={item.title}>
-        <PortfolioItemDetails item={item} layer={layer} language={language} />
+        <PortfolioItemDetails item={item} language={language} />
       </Sheet>
     </>
   );
 }
 
-function PortfolioItemDetails({ item, layer, language }: PortfolioItemProps): ReactNode {
+function PortfolioItemDetails({ item, language }: Omit<PortfolioItemProps, "layer">): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="lg">
       <Text color="textMuted" language={language}>
-        {joinDetails(t(`strategy.layers.${layer}.name`), item.form)}
+        {item.form}
       </Text>
       <LabeledBlock label={t("strategy.scope")}>
         <Text variant="document" language={language}>

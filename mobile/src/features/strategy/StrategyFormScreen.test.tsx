@@ -12,11 +12,11 @@ it("preselects only the office of the interface language", async () => {
   expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent("United States");
 });
 
-it("refuses a run without a jurisdiction", async () => {
+it("disables Run without a jurisdiction", async () => {
   await openForm();
+
   fireEvent.press(screen.getByRole("checkbox", { name: "United States" }));
 
-  fireEvent.press(screen.getByRole("button", { name: /^Run/ }));
-
-  expect(await screen.findByRole("alert")).toHaveTextContent("Choose at least one place.");
+  expect(await screen.findByText("Choose at least one place.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Run/ })).toBeDisabled();
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type Control, useController } from "react-hook-form";
+import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import * as z from "zod/mini";
@@ -7,7 +7,7 @@ import * as z from "zod/mini";
 import { useClientConfig } from "@/core/config/clientConfig";
 import { useLanguage } from "@/core/i18n";
 import { AttachmentsRow, OutputLanguageRow, ToolFormScreen, useToolForm } from "@/features/runs";
-import { FormTextField, InlineError, OptionRow, Row, SectionTitle } from "@/shared/components";
+import { FormTextField, ListRow, Row, SectionTitle, SelectionMark } from "@/shared/components";
 import { DEFAULT_OFFICES, type Office, OFFICES } from "@/shared/offices";
 import { createTextSchema } from "@/shared/validation";
 
@@ -26,9 +26,7 @@ export function StrategyFormScreen(): ReactNode {
     tool: "strategy",
     schema: z.object({
       description: createTextSchema({ min: minDescriptionLength, max: maxDescriptionLength }),
-      jurisdictions: z
-        .array(z.enum(OFFICES))
-        .check(z.minLength(1, t("strategy.form.noJurisdiction"))),
+      jurisdictions: z.array(z.enum(OFFICES)),
     }),
     getInitialFields: (input): StrategyFields => ({
       description: input.description ?? "",
@@ -37,8 +35,14 @@ export function StrategyFormScreen(): ReactNode {
     descriptionField: "description",
   });
   const { control } = form.fields;
+  const hasJurisdiction = useWatch({ control, name: "jurisdictions" }).length > 0;
   return (
-    <ToolFormScreen form={form} buildInput={(fields) => ({ tool: "strategy", ...fields })}>
+    <ToolFormScreen
+      form={form}
+      disabledReason={hasJurisdiction ? undefined : t("strategy.form.noJurisdiction")}
+      buildInput={(fields) => ({ tool: "strategy", ...fields })}
+    >
+      <JurisdictionsField control={control} />
       <FormTextField
         control={control}
         name="description"
@@ -47,7 +51,6 @@ export function StrategyFormScreen(): ReactNode {
         characterLimit={maxDescriptionLength}
         multiline
       />
-      <JurisdictionsField control={control} />
       <AttachmentsRow form={form} />
       <OutputLanguageRow form={form} />
     </ToolFormScreen>
@@ -56,11 +59,8 @@ export function StrategyFormScreen(): ReactNode {
 
 function JurisdictionsField({ control }: { control: Control<StrategyFields> }): ReactNode {
   const { t } = useTranslation();
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name: "jurisdictions" });
-  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "47%";
+  const { value, onChange } = useController({ control, name: "jurisdictions" }).field;
+  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "50%";
 
   function toggleOffice(office: Office): void {
     onChange(
@@ -74,14 +74,14 @@ function JurisdictionsField({ control }: { control: Control<StrategyFields> }): 
         title={t("strategy.form.jurisdictions")}
         detail={t("strategy.form.selectedCount", { number: value.length })}
       />
-      <InlineError error={fieldState.error?.message} />
-      <Row justify="space-between" align="flex-end" wrap>
+      <Row align="flex-end" wrap>
         {OFFICES.map((office) => (
           <View key={office} style={{ width }}>
-            <OptionRow
-              shape="checkbox"
-              label={t(`common.offices.${office}`)}
-              isSelected={value.includes(office)}
+            <ListRow
+              role="checkbox"
+              aria-checked={value.includes(office)}
+              leading={<SelectionMark shape="checkbox" isSelected={value.includes(office)} />}
+              title={t(`common.offices.${office}`)}
               onPress={() => toggleOffice(office)}
             />
           </View>
