@@ -1,2 +1,2 @@
-export const TranslationFormScreen = (): null => null;
-export const TranslationResult = (_props: { run: unknown; output?: unknown }): null => null;
+export { TranslationFormScreen } from "./form/TranslationFormScreen";
+export { TranslationResult } from "./result/TranslationResult";

@@ -40,6 +40,8 @@ interface ToolFormOptions<Name extends Tool, Fields extends FieldValues> {
   schema: ZodMiniType<Fields, Fields>;
   /** `input` is empty, or comes from a re-run or from another tool's result. */
   getInitialFields: (input: Partial<ToolInput<Name>>) => Fields;
+  /** Replaces the interface language, for a prefill that names no output language. */
+  getInitialOutputLanguage?: (input: Partial<ToolInput<Name>>) => Language | null;
   /** The field that starts from the project's description, until the user changes it. */
   descriptionField?: FieldPathByValue<Fields, string>;
 }
@@ -59,6 +61,7 @@ export function useToolForm<Name extends Tool, Fields extends FieldValues>({
   tool,
   schema,
   getInitialFields,
+  getInitialOutputLanguage,
   descriptionField,
 }: ToolFormOptions<Name, Fields>): ToolForm<Fields> {
   const { projectId, prefillKey } = useLocalSearchParams<{
@@ -75,7 +78,7 @@ export function useToolForm<Name extends Tool, Fields extends FieldValues>({
     const {
       input = {},
       attachmentIds = [],
-      outputLanguage = null,
+      outputLanguage = getInitialOutputLanguage?.(input) ?? null,
     } = getPrefill<Name>(prefillKey) ?? {};
     return {
       fields: getInitialFields(input),
