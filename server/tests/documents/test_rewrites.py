@@ -92,6 +92,26 @@ async def test_ai_addition_in_a_paragraph_stays_marked(phone):
     assert list_additions(phone.document["analysis"]["findings"]) == ["rubber seal"]
 
 
+async def test_ai_addition_is_marked_again_when_a_restore_is_undone(phone):
+    await accept_rewrite(phone)
+    request_id = await phone.apply_operations({"type": "restore_revision", "revisionNumber": 0})
+
+    await phone.apply_operations({"type": "undo", "requestId": request_id})
+
+    assert list_additions(phone.document["analysis"]["findings"]) == ["detent"]
+
+
+async def test_acceptance_can_be_undone(phone):
+    rewrite = read_json(await phone.request_rewrite())
+    request_id = await phone.apply_operations(
+        {"type": "accept_rewrite", "rewriteId": rewrite["id"]}
+    )
+
+    await phone.apply_operations({"type": "undo", "requestId": request_id})
+
+    assert phone.body.claims == build_draft().claims
+
+
 async def test_feature_with_a_verified_quote_is_not_an_addition(phone):
     rewrite = await accept_rewrite(phone, "c3", "instruction", instruction="Mention tools.")
 

@@ -7,7 +7,7 @@ state. What both the operation and a later edit changed is a conflict, which ref
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from wherein.patent.draft import Draft, Feature, Section
+from wherein.patent.draft import Claim, Draft, Feature, Section
 from wherein.patent.editing.blocks import BlockT, index_blocks, replace_draft_texts
 from wherein.patent.editing.dependencies import ClaimGraph
 from wherein.patent.editing.errors import EditError, EditErrorCode
@@ -62,12 +62,26 @@ def merge_order(
 
 
 def merge_features(history: History) -> list[Feature]:
-    """Remove the features that the operation added, and revert those that it renamed."""
-    before, after = ({feature.id: feature for feature in draft.features} for draft in history[:2])
+    """Revert renamed and removed features. An added one stays, as a later edit may name it."""
+    before, after, current = (
+        {feature.id: feature for feature in draft.features} for draft in history
+    )
+    reverted = {
+        feature_id: feature
+        for feature_id, feature in before.items()
+        if current.get(feature_id) == after.get(feature_id)
+    }
+    return list((current | reverted).values())
+
+
+def merge_claims(history: History) -> list[Claim]:
+    """Merge the order and the `feature_ids` of the claims."""
+    before, after, _ = ({claim.id: claim for claim in draft.claims} for draft in history)
     return [
-        before.get(feature.id, feature) if feature == after.get(feature.id) else feature
-        for feature in history.current.features
-        if feature.id in before or feature.id not in after
+        before.get(claim.id, claim)
+        if claim.id in after and claim.feature_ids == after[claim.id].feature_ids
+        else claim
+        for claim in merge_order(*(draft.claims for draft in history))
     ]
 
 
@@ -83,7 +97,7 @@ def merge_structure(history: History) -> Draft:
     ]
     merged = current.model_copy(
         update={
-            "claims": merge_order(before.claims, after.claims, current.claims),
+            "claims": merge_claims(history),
             "sections": sections,
             "terms": before.terms if current.terms == after.terms else current.terms,
             "features": merge_features(history),
