@@ -210,6 +210,16 @@ async def test_renewal_date_that_drifts_to_the_28th_grants_once_a_month(subscrib
     ]
 
 
+async def test_revoked_purchase_gets_no_further_grants(subscriber, mock_purchase):
+    mock_purchase(lineItems=[build_line_item("lite.year", "2028-01-01")])
+    await report_token(subscriber, "2027-01-01")
+    mock_purchase(state="EXPIRED", lineItems=[build_line_item("lite.year", "2027-02-25")])
+
+    await subscriber.run_job("2027-03-01")
+
+    assert await subscriber.list_grants() == [("2027-01-01", 80)]
+
+
 async def test_replaced_token_never_grants_again(subscriber, mock_purchase):
     mock_purchase(lineItems=[build_line_item("lite.year", "2028-01-01")])
     await report_token(subscriber, "2027-01-01")

@@ -6,6 +6,7 @@ from uuid import uuid4
 from dev.samples.invention import SAMPLE_DESCRIPTION
 from tests.support.accounts import build_drafting_input, build_run_request
 from tests.support.attachments import build_drawing, upload_attachment
+from tests.support.subscriptions import STANDARD_MONTHLY, build_report
 
 CLAIMS_TEXT = "1. An arm comprising a hinge.\n2. The arm of claim 1, wherein the hinge has a pin."
 
@@ -100,6 +101,7 @@ def list_public_examples():
         Example("GET", "/triz-parameters", query={"language": "en"}),
         Example("POST", "/auth/code/request", {"email": "new@example.com", "language": "en"}),
         Example("POST", "/auth/code/verify", {"email": "new@example.com", "code": "123456"}),
+        Example("POST", "/auth/social", {"provider": "google", "idToken": "fake:new@gmail.com"}),
     ]
 
 
@@ -109,6 +111,8 @@ def list_protected_examples(ids):
         Example("GET", "/me"),
         Example("PATCH", "/me", {"language": "en"}),
         Example("GET", "/credits", query={"cursor": ""}),
+        Example("GET", "/subscription"),
+        Example("POST", "/subscription/purchases", build_report(STANDARD_MONTHLY)),
         Example("GET", "/projects", query={"search": "arm", "cursor": ""}),
         Example("POST", "/projects", {"title": "Arm", "description": "A hinge."}),
         Example("GET", "/projects/{project_id}"),
@@ -133,5 +137,6 @@ def list_protected_examples(ids):
         Example("DELETE", "/attachments/{attachment_id}"),
         Example("DELETE", "/runs/{run_id}"),
         Example("DELETE", "/projects/{project_id}"),
+        Example("DELETE", "/me"),
         Example("POST", "/auth/sign-out"),
     ]

@@ -51,7 +51,12 @@ def should_restart_anniversaries(subscription: Subscription, purchase: Purchase)
 def compute_period_end(subscription: Subscription, purchase: Purchase) -> datetime:
     if purchase.state is PurchaseState.PAID:
         return purchase.period_end
-    if purchase.state is PurchaseState.REFUNDED:
+    # Google Play reports a refund only as an expiry before the end of the paid period.
+    has_expired_early = (
+        purchase.state is PurchaseState.EXPIRED
+        and purchase.period_end < subscription.current_period_end
+    )
+    if purchase.state is PurchaseState.REFUNDED or has_expired_early:
         # This leaves no ungranted month, not even one that was missed before the refund.
         return min(purchase.period_end, get_next_anniversary(subscription))
     # Google Play adds the unpaid grace period to the expiry time.
