@@ -52,3 +52,11 @@ export async function exportRunFile(runId: string, query: ExportOptions): Promis
   const [mediaType = ""] = response.headers.get("Content-Type")?.split(";") ?? [];
   return { filename: decodeURIComponent(encodedName), mediaType, content: new Uint8Array(data) };
 }
+
+export function getDraftText(
+  runId: string,
+  part: Schemas["DraftTextPart"],
+): Promise<Schemas["DraftText"]> {
+  const params = { path: { run_id: runId }, query: { part } };
+  return callApi((api) => api.GET("/runs/{run_id}/text", { params }));
+}

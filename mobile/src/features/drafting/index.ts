@@ -1,2 +1,2 @@
 export { DraftingFormScreen } from "./DraftingFormScreen";
-export const DraftingResult = (_props: { run: unknown }): null => null;
+export { DraftingResult } from "./DraftingResult";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { Language } from "@/core/i18n";
 import { spacing } from "@/core/theme";
 
 import { Text } from "./Text";
@@ -8,18 +9,19 @@ import { TextButton } from "./TextButton";
 
 interface SectionTitleProps {
   title: string;
+  language?: Language;
   detail?: string;
   action?: { label: string; onPress: () => void; disabled?: boolean; "aria-label"?: string };
 }
 
-export function SectionTitle({ title, detail, action }: SectionTitleProps): ReactNode {
+export function SectionTitle({ title, language, detail, action }: SectionTitleProps): ReactNode {
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
         <Text aria-hidden variant="excerpt" language="en" isBold color="accent">
           §
         </Text>
-        <Text role="heading" variant="label" style={styles.title}>
+        <Text role="heading" variant="label" language={language} style={styles.title}>
           {title}
         </Text>
       </View>

@@ -1,0 +1,61 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { getProject } from "@/core/api/projects";
+import type { Run } from "@/core/api/runs";
+import { useSession } from "@/core/auth";
+import { useClientConfig } from "@/core/config/clientConfig";
+import { useUpdateProjectMutation } from "@/features/projects";
+import { countCharacters } from "@/shared/text";
+
+import { appendAnswer } from "./answers";
+
+type AnswerByQuestion = Record<string, string>;
+
+export class DescriptionTooLongError extends Error {
+  constructor(
+    readonly length: number,
+    readonly limit: number,
+  ) {
+    super(`description must have at most ${limit} characters, got ${length}`);
+  }
+}
+
+export function getRunDescription({ input }: Run): string {
+  return input.tool === "drafting" ? input.description : "";
+}
+
+/** The typed answers. They are stored on the device at every change. */
+export function useStoredAnswers(
+  run: Run,
+): [AnswerByQuestion, (question: string, answer: string) => void] {
+  const { storage } = useSession();
+  const itemName = `answers:${run.projectId}:${run.documentId}`;
+  const [answers, setAnswers] = useState(
+    () => JSON.parse(storage.getItem(itemName) ?? "{}") as AnswerByQuestion,
+  );
+
+  function storeAnswer(question: string, answer: string): void {
+    const nextAnswers = { ...answers, [question]: answer };
+    setAnswers(nextAnswers);
+    void storage.setItem(itemName, JSON.stringify(nextAnswers));
+  }
+
+  return [answers, storeAnswer];
+}
+
+/** Appends an answer to the project's description. An empty one starts from the run's input. */
+export function useAddAnswerMutation(run: Run): UseMutationResult<void, Error, string> {
+  const limit = useClientConfig().limits.maxDescriptionLength;
+  const updateProject = useUpdateProjectMutation(run.projectId);
+  return useMutation({
+    mutationFn: async (answer) => {
+      // The cached project may predate an edit on another device, which the update would erase.
+      const project = await getProject(run.projectId);
+      const description = appendAnswer(project.description || getRunDescription(run), answer);
+      const length = countCharacters(description);
+      if (length > limit) throw new DescriptionTooLongError(length, limit);
+      await updateProject.mutateAsync({ description });
+    },
+  });
+}
