@@ -1,6 +1,6 @@
 import type { Schemas } from "../support/account";
 import { CLAIM_TEXTS } from "../support/claimTexts";
-import { expect, test } from "../support/screenshots";
+import { expect, scrollToHeading, test } from "../support/screenshots";
 
 test("freedom to operate @main", async ({ page, t, language, account, sample, captureScreen }) => {
   const project = await account.createProject(sample.title, sample.description);
@@ -18,8 +18,9 @@ test("freedom to operate @main", async ({ page, t, language, account, sample, ca
   await expect(page.getByRole("heading", { name: t("fto.compared.title") })).toBeVisible();
   await captureScreen("fto-result");
 
-  await page.getByRole("button", { expanded: true }).click();
-  await captureScreen("fto-result-collapsed");
+  await page.getByRole("button", { name: t("fto.showDetails") }).click();
+  await scrollToHeading(page, t("fto.compared.title"));
+  await captureScreen("fto-result-expanded");
 });
 
 test("freedom to operate with a bare patent number", async ({

@@ -2,7 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 import * as Clipboard from "expo-clipboard";
 import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,8 +12,6 @@ import {
   Column,
   InlineError,
   LabeledBlock,
-  Notice,
-  Quote,
   Row,
   Tag,
   Text,
@@ -30,17 +27,6 @@ export function ElementDetails({ element, language }: ElementDetailsProps): Reac
   const { t } = useTranslation();
   return (
     <Column gap="md">
-      {element.isUnverified && (
-        <Notice
-          tone="warning"
-          icon={TriangleAlert}
-          title={t("fto.unverified")}
-          message={t("fto.unverifiedMessage")}
-        />
-      )}
-      {element.quotes.map((quote, index) => (
-        <PatentQuote key={index} quote={quote} />
-      ))}
       <Text selectable color="textSecondary" language={language}>
         {element.reason}
       </Text>
@@ -49,17 +35,6 @@ export function ElementDetails({ element, language }: ElementDetailsProps): Reac
       </LabeledBlock>
       <SearchTerms terms={element.searchTerms} />
     </Column>
-  );
-}
-
-function PatentQuote({ quote }: { quote: Schemas["PatentQuote"] }): ReactNode {
-  const { t } = useTranslation();
-  const source = quote.filename ?? t("fto.suppliedPatent");
-  const number = quote.claimNumber;
-  return (
-    <LabeledBlock label={number === null ? source : t("fto.claimSource", { source, number })}>
-      <Quote selectable text={quote.text} language={quote.language} />
-    </LabeledBlock>
   );
 }
 

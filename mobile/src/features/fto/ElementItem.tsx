@@ -7,16 +7,18 @@ import { View } from "react-native";
 import type { Schemas } from "@/core/api";
 import type { Language } from "@/core/i18n";
 import { createStyles, MIN_TOUCH_SIZE, spacing } from "@/core/theme";
-import { Icon, LevelTag, Row, Text, Touchable } from "@/shared/components";
+import { Column, Icon, LevelTag, Row, Text, TextButton, Touchable } from "@/shared/components";
 import { joinDetails } from "@/shared/text";
 
 import { ElementDetails } from "./ElementDetails";
+import { ElementEvidence } from "./ElementEvidence";
 
 interface ElementItemProps {
   element: Schemas["ElementRisk"];
   levelLabel: string;
   language: Language;
-  isInitiallyExpanded: boolean;
+  /** Shows the card, with its evidence, even while collapsed. */
+  isProminent: boolean;
 }
 
 /** Names arrive in mid-sentence form, for the headline. */
@@ -29,14 +31,15 @@ export function ElementItem({
   element,
   levelLabel,
   language,
-  isInitiallyExpanded,
+  isProminent,
 }: ElementItemProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCard = isExpanded || isProminent;
   const summary = element.level === "low" ? t("fto.lowCaveat") : element.summary;
   return (
-    <View style={isExpanded ? styles.card : styles.row}>
+    <View style={isCard ? styles.card : styles.row}>
       <Touchable
         aria-expanded={isExpanded}
         feedback="opacity"
@@ -56,7 +59,20 @@ export function ElementItem({
         </Row>
         <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} color="textMuted" />
       </Touchable>
-      {isExpanded && <ElementDetails element={element} language={language} />}
+      {isCard && (
+        <Column gap="md">
+          <ElementEvidence element={element} />
+          {isExpanded ? (
+            <ElementDetails element={element} language={language} />
+          ) : (
+            <TextButton
+              label={t("fto.showDetails")}
+              trailingIcon={ChevronDown}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </Column>
+      )}
     </View>
   );
 }

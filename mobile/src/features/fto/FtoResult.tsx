@@ -45,7 +45,7 @@ export function FtoResult({ run, output }: { run: Run; output: ToolOutput<"fto">
             element={element}
             levelLabel={t(`fto.${mode}.levels.${element.level}`)}
             language={run.outputLanguage}
-            isInitiallyExpanded={element === leadingElement || element.level === "high"}
+            isProminent={element === leadingElement || element.level === "high"}
           />
         ))}
         <ModelAttribution run={run} />

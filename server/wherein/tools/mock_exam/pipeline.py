@@ -20,17 +20,19 @@ WORDING_GROUNDS = (Ground.CLARITY, Ground.CLAIM_FORM)
 DESCRIPTION_GROUNDS = (Ground.SUPPORT, Ground.ENABLEMENT)
 # At about 350 tokens an objection, a review and its retry fit well within the run's deadline.
 OBJECTIONS_PER_REVIEW = 5
+# Thousands of findings would make a request several times as long as the draft.
+MAX_FINDINGS_PER_REQUEST = 200
 
 
 def build_review_data(draft: ExaminedDraft, grounds: tuple[Ground, ...]) -> dict[str, object]:
+    findings = [item for item in draft.findings if GROUND_BY_CODE.get(item.code) in grounds]
     return {
         "grounds": grounds,
         "claims": [{"number": claim.number, "text": claim.text} for claim in draft.claims],
         "passages": [{"section": item.section, "text": item.text} for item in draft.passages],
         "reportedDefects": [
             {"code": finding.code, "claimNumber": finding.claim_number, "excerpt": finding.excerpt}
-            for finding in draft.findings
-            if finding.code in GROUND_BY_CODE and GROUND_BY_CODE[finding.code] in grounds
+            for finding in findings[:MAX_FINDINGS_PER_REQUEST]
         ],
     }
 

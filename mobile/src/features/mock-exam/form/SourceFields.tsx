@@ -17,6 +17,9 @@ import { formatTime } from "@/shared/format";
 
 import { type MockExamForm, SOURCE_KINDS } from "./useMockExamForm";
 
+// Short enough that the claim count below it shows without scrolling.
+const TEXT_FIELD_HEIGHT = 130;
+
 interface SourceFieldProps {
   form: MockExamForm;
 }
@@ -86,7 +89,8 @@ function DraftTextField({ form }: SourceFieldProps): ReactNode {
       characterLimit={useClientConfig().limits.maxRunTextLength}
       autoCorrect={false}
       multiline
-      // Fixes the default kind, which would otherwise change when the project's drafts load.
+      style={{ minHeight: TEXT_FIELD_HEIGHT, maxHeight: TEXT_FIELD_HEIGHT }}
+      // Pins the default kind, which would otherwise change when the project's drafts load.
       onFocus={() => form.fields.setValue("sourceKind", "text")}
     />
   );

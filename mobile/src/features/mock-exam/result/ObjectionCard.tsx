@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "@/core/api";
 import type { ToolOutput } from "@/core/api/runs";
 import type { Language } from "@/core/i18n";
+import { spacing } from "@/core/theme";
 import { openEditor } from "@/features/editor";
 import { useFindingText } from "@/features/findings";
 import {
@@ -72,7 +73,7 @@ function ObjectionLayout({ objection, output, wording }: ObjectionLayoutProps): 
     objection.origin === "check" && t("mockExam.automaticCheck"),
   );
   return (
-    <Card>
+    <Card style={{ gap: spacing.md }}>
       <Row wrap gap="sm" justify="space-between">
         <LevelTag level={objection.severity} label={t(`mockExam.levels.${objection.severity}`)} />
         <Text variant="numericSmall" color="textMuted">
