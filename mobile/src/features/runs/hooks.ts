@@ -1,4 +1,5 @@
 import {
+  skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -42,12 +43,12 @@ export function useRunQuery(runId: string): UseQueryResult<Run> {
 }
 
 export function useProjectRunsQuery(
-  projectId: string,
+  projectId: string | null,
   tool: Tool | null = null,
 ): UseInfiniteQueryResult<RunSummary[]> {
   return useInfiniteQuery({
-    queryKey: [...queryKeys.projectRuns(projectId), tool],
-    queryFn: ({ pageParam }) => listRuns(projectId, tool, pageParam),
+    queryKey: [...queryKeys.projectRuns(projectId ?? ""), tool],
+    queryFn: projectId ? ({ pageParam }) => listRuns(projectId, tool, pageParam) : skipToken,
     ...CURSOR_PAGINATION,
     select: selectItems,
     refetchInterval: ({ state: { data } }) =>
