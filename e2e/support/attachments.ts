@@ -16,8 +16,13 @@ export function buildTextFile(text: string, name = "Lab notes.txt"): TestFile {
 
 /** Prints `html` to a PDF or to a 900 × 600 PNG, according to the extension of `name`. */
 export async function renderFile(browser: Browser, name: string, html: string): Promise<TestFile> {
-  const page = await browser.newPage({ viewport: { width: 900, height: 600 } });
-  await page.setContent(`<body style="margin: 48px; font: 30px/1.6 sans-serif">${html}</body>`);
+  const page = await browser.newPage({
+    viewport: { width: 900, height: 600 },
+    colorScheme: "light",
+  });
+  await page.setContent(
+    `<body style="margin: 48px; background: white; font: 30px/1.6 sans-serif">${html}</body>`,
+  );
   const isPdf = name.endsWith(".pdf");
   const buffer = await (isPdf ? page.pdf() : page.screenshot());
   await page.close();

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { Image } from "expo-image";
-import RotateCw from "lucide-react-native/icons/rotate-cw";
+import RotateCwSquare from "lucide-react-native/icons/rotate-cw-square";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -46,7 +46,7 @@ export function CropStep({ image, onRotated, onCropped, onCancel }: CropStepProp
 
   const rotateButton = (
     <IconButton
-      icon={RotateCw}
+      icon={RotateCwSquare}
       label={t("capture.crop.rotate")}
       disabled={isBusy}
       onPress={() => rotation.mutate(undefined, { onSuccess: onRotated })}
