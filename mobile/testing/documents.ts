@@ -30,7 +30,7 @@ export function buildDraftDocument({
       language: "en",
       title: { id: "title", text: "Folding arm" },
       abstract: { id: "abstract", text: "An arm folds and locks." },
-      claims: claimNodes.map(({ id }, index) => ({ id, text: claims[index], featureIds: [] })),
+      claims: claims.map((text, index) => ({ id: `claim-${index + 1}`, text, featureIds: [] })),
       sections: [{ kind: "detailed_description", paragraphs: paragraphBlocks }],
       terms: [{ name: "sleeve", numeral: "120" }],
       features: [],

@@ -1,11 +1,12 @@
 export { AddClaimButton } from "./actions/AddClaimButton";
 export { BlockSheet } from "./actions/BlockSheet";
-export { formatNumberRanges, getBlockLabel } from "./blocks";
+export { findBlock, formatNumberRanges, getBlockLabel } from "./blocks";
 export { ChangesScreen } from "./changes/ChangesScreen";
 export { openEditor } from "./navigation";
 export { DocumentStatusBar } from "./sync/DocumentStatusBar";
 export { useEditSync, useHasUnsyncedEdits } from "./sync/hooks";
 export { useDismissFindingMutation } from "./sync/operations";
+export { StatusRow } from "./sync/StatusRow";
 export { useDocumentQuery } from "./sync/useDocumentQuery";
 export { ReplaceTermSheet } from "./terms/ReplaceTermSheet";
 export { EditorScreen } from "./typing/EditorScreen";

@@ -12,7 +12,7 @@ export const SEVERITY_TONES: Record<Severity, Tone> = {
 };
 
 export const SEVERITIES: Severity[] = ["error", "warning", "info"];
-const CONTEXT_LENGTH = 24;
+const CONTEXT_LENGTH = 18;
 // A cut must not leave part of a word or half of a surrogate pair.
 const PARTIAL_FIRST_WORD = /^(?:[A-Za-z0-9]+|[\uDC00-\uDFFF])?[\s,;:.]*/;
 const PARTIAL_LAST_WORD = /[\s,;:.]*(?:[A-Za-z0-9]+|[\uD800-\uDBFF])?$/;

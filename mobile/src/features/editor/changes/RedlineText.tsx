@@ -34,7 +34,6 @@ export function RedlineParts({
   variant = "document",
 }: RedlinePartsProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   // A screen reader announces neither a strikethrough nor an underline.
   const label = parts
     .map(({ kind, text }) => (kind === "unchanged" ? text : t(`editor.redline.${kind}`, { text })))
@@ -47,10 +46,24 @@ export function RedlineParts({
             parts[index - 1]?.kind === "removed" &&
             hasWordSpaces(language) &&
             " "}
-          <NativeText style={kind !== "unchanged" && styles[kind]}>{text}</NativeText>
+          {kind === "unchanged" ? text : <ChangedText kind={kind} text={text} />}
         </Fragment>
       ))}
     </Text>
+  );
+}
+
+/** The space before or after a changed phrase stays unmarked. */
+function ChangedText({ kind, text }: { kind: "removed" | "added"; text: string }): ReactNode {
+  const styles = useStyles();
+  const phrase = text.trim() || text;
+  const start = text.indexOf(phrase);
+  return (
+    <>
+      {text.slice(0, start)}
+      <NativeText style={styles[kind]}>{phrase}</NativeText>
+      {text.slice(start + phrase.length)}
+    </>
   );
 }
 

@@ -1,10 +1,12 @@
-import { diffChars, diffWordsWithSpace } from "diff";
+import { diffArrays } from "diff";
 
 import type { Schemas } from "@/core/api";
 import type { Language } from "@/core/i18n";
 
 // Bounds the quadratic search. Texts that differ by more are shown as replaced whole.
 const MAX_EDIT_LENGTH = 600;
+// The `diff` package's own word tokenizer splits Hangul into syllables.
+const WORD_DELIMITER = /(\s+|[;:()]|[.,](?!\d))/;
 
 export interface RedlinePart {
   kind: "unchanged" | "removed" | "added";
@@ -15,24 +17,30 @@ export function hasWordSpaces(language: Language): boolean {
   return language === "en" || language === "ko";
 }
 
+function splitTokens(text: string, language: Language): string[] {
+  return hasWordSpaces(language) ? text.split(WORD_DELIMITER).filter(Boolean) : [...text];
+}
+
 /** Compares by word, or by character in Chinese and Japanese. */
 export function buildRedline(oldText: string, newText: string, language: Language): RedlinePart[] {
-  const diffTexts = hasWordSpaces(language) ? diffWordsWithSpace : diffChars;
-  const changes = diffTexts(oldText, newText, { maxEditLength: MAX_EDIT_LENGTH }) ?? [
-    { value: oldText, added: false, removed: true },
-    { value: newText, added: true, removed: false },
+  const oldTokens = splitTokens(oldText, language);
+  const newTokens = splitTokens(newText, language);
+  const changes = diffArrays(oldTokens, newTokens, { maxEditLength: MAX_EDIT_LENGTH }) ?? [
+    { value: oldTokens, added: false, removed: true },
+    { value: newTokens, added: true, removed: false },
   ];
   // Each run is a removal, its replacement, and the unchanged text after them.
   let run = { removed: "", added: "", unchanged: "" };
   const runs = [run];
   for (const [index, { value, added, removed }] of changes.entries()) {
+    const text = value.join("");
     // A space between two changed words joins them, so a phrase reads as one replacement.
-    const joinsChanges = value === " " && index > 0 && index < changes.length - 1;
+    const joinsChanges = text === " " && index > 0 && index < changes.length - 1;
     if (removed || added || joinsChanges) {
-      if (!added) run.removed += value;
-      if (!removed) run.added += value;
+      if (!added) run.removed += text;
+      if (!removed) run.added += text;
     } else {
-      run.unchanged = value;
+      run.unchanged = text;
       run = { removed: "", added: "", unchanged: "" };
       runs.push(run);
     }

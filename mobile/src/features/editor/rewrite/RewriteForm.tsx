@@ -83,7 +83,8 @@ export function SuggestButton({
 
   function getDisabledReason(): string | undefined {
     if (isPending) return undefined;
-    if (remainingCount === 0)
+    // After an error, a retry can still fetch a counted suggestion whose response was lost.
+    if (remainingCount === 0 && !error)
       return t("editor.errors.rewrite_limit_reached", { limit: rewritesPerDraft });
     if (instruction?.trim() === "") return t("editor.rewrite.needsInstruction");
     if (countCharacters(instruction ?? "") > maxInstructionLength)

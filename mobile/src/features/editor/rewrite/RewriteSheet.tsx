@@ -3,10 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { DraftDocument } from "@/core/api/documents";
 import {
-  Button,
   Card,
-  InlineError,
-  Row,
   SectionTitle,
   SegmentedControl,
   Sheet,
@@ -17,7 +14,7 @@ import {
 import { type BlockDetails, getBlockLabel } from "../blocks";
 import { useOperationMutation } from "../sync/operations";
 import { RewriteForm, SuggestButton } from "./RewriteForm";
-import { SuggestionView } from "./SuggestionView";
+import { SuggestionButtons, SuggestionView } from "./SuggestionView";
 import {
   type RewriteAction,
   type Suggestion,
@@ -65,25 +62,21 @@ export function RewriteSheet({
     );
   }
 
+  function getSectionTitle(): string {
+    if (suggestion?.afterId) {
+      return t("editor.move.after", { block: getBlockLabel(document, suggestion.afterId) });
+    }
+    return t(suggestion || isWriting ? "editor.rewrite.suggestion" : "editor.rewrite.currentText");
+  }
+
   const footer = suggestion ? (
-    <>
-      <InlineError error={acceptance.error} />
-      <Row gap="sm" wrap>
-        <Button
-          variant="secondary"
-          label={t("editor.rewrite.discard")}
-          disabled={acceptance.isPending}
-          onPress={() => discardSuggestion(action)}
-          style={{ flexGrow: 1 }}
-        />
-        <Button
-          label={t(isSupport ? "editor.rewrite.acceptSupport" : "editor.rewrite.accept")}
-          isLoading={acceptance.isPending}
-          onPress={() => acceptSuggestion(suggestion)}
-          style={{ flexGrow: 12 }}
-        />
-      </Row>
-    </>
+    <SuggestionButtons
+      acceptLabel={t(isSupport ? "editor.rewrite.acceptSupport" : "editor.rewrite.accept")}
+      isPending={acceptance.isPending}
+      error={acceptance.error}
+      onAccept={() => acceptSuggestion(suggestion)}
+      onDiscard={() => discardSuggestion(action)}
+    />
   ) : (
     <SuggestButton
       instruction={action === "instruction" ? instruction : undefined}
@@ -116,11 +109,7 @@ export function RewriteSheet({
       isLocked={acceptance.isPending}
     >
       <SectionTitle
-        title={
-          suggestion?.afterId
-            ? t("editor.move.after", { block: getBlockLabel(document, suggestion.afterId) })
-            : t("editor.rewrite.suggestion")
-        }
+        title={getSectionTitle()}
         detail={t("editor.rewrite.remaining", { count: document.remainingRewriteCount })}
       />
       {suggestion && <SuggestionView document={document} suggestion={suggestion} />}

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { DraftDocument } from "@/core/api/documents";
 import { FindingCard } from "@/features/findings";
-import { Card, Column, Text } from "@/shared/components";
+import { Button, Card, Column, InlineError, Row, Text } from "@/shared/components";
 
 import { findBlock } from "../blocks";
 import { RedlineText } from "../changes/RedlineText";
@@ -38,5 +39,43 @@ export function SuggestionView({
         );
       })}
     </Column>
+  );
+}
+
+interface SuggestionButtonsProps {
+  acceptLabel: string;
+  isPending: boolean;
+  error: unknown;
+  onAccept: () => void;
+  onDiscard: () => void;
+}
+
+export function SuggestionButtons({
+  acceptLabel,
+  isPending,
+  error,
+  onAccept,
+  onDiscard,
+}: SuggestionButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <InlineError error={error} />
+      <Row gap="sm" wrap>
+        <Button
+          variant="secondary"
+          label={t("editor.rewrite.discard")}
+          disabled={isPending}
+          onPress={onDiscard}
+          style={{ flexGrow: 1 }}
+        />
+        <Button
+          label={acceptLabel}
+          isLoading={isPending}
+          onPress={onAccept}
+          style={{ flexGrow: 12 }}
+        />
+      </Row>
+    </>
   );
 }

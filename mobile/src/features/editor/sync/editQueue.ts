@@ -17,6 +17,8 @@ import {
 
 export const AUTOSAVE_DELAY_MS = 700;
 export const RETRY_DELAY_MS = 5_000;
+// Android cannot read back a row over about 2 MB, and a code unit takes up to 3 bytes.
+const MAX_ITEM_LENGTH = 600_000;
 // After any other failure, a 401 included, the same request can still succeed.
 const REFUSAL_STATUSES = [404, 409, 413, 422];
 
@@ -35,6 +37,21 @@ function sendText(edit: TextEdit, { requestId, text }: SaveRequest): Promise<Doc
   return updateDocument(documentId, { requestId, baseClaimIds, operations: [operation] }).catch(
     (error: ApiError) => error,
   );
+}
+
+async function storeEdit(
+  storage: UserStorage,
+  key: string,
+  edit: PendingEdit | undefined,
+): Promise<void> {
+  if (!edit || isForDeletedDocument(edit)) return storage.removeItem(key);
+  const value = JSON.stringify(edit);
+  if (value.length > MAX_ITEM_LENGTH) {
+    throw new Error(
+      `stored edit must have at most ${MAX_ITEM_LENGTH} code units, got ${value.length}`,
+    );
+  }
+  return storage.setItem(key, value);
 }
 
 /** One user's typed text, kept on the device until the server has confirmed it. */
@@ -105,9 +122,7 @@ export class EditQueue {
     else edits.delete(key);
     this.store.setState({ edits });
     try {
-      if (edit && !isForDeletedDocument(edit))
-        await this.storage.setItem(key, JSON.stringify(edit));
-      else await this.storage.removeItem(key);
+      await storeEdit(this.storage, key, edit);
       this.store.setState({ hasStorageError: false });
     } catch {
       this.store.setState({ hasStorageError: true });

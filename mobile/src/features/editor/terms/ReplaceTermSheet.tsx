@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import type { DraftDocument } from "@/core/api/documents";
 import { spacing } from "@/core/theme";
@@ -23,7 +24,7 @@ import { TermMatchList } from "./TermMatchList";
 import { useTermReplacement } from "./useTermReplacement";
 
 // Keeps the inputs from moving as the number of matches changes.
-const PREVIEW_HEIGHT = 440;
+const PREVIEW_HEIGHT_RATIO = 0.62;
 
 interface ReplaceTermSheetProps {
   controller: SheetController;
@@ -32,6 +33,7 @@ interface ReplaceTermSheetProps {
 
 export function ReplaceTermSheet({ controller, document }: ReplaceTermSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const offlineReason = useOfflineReason();
   const [termInput, setTermInput] = useState("");
   const [replacementInput, setReplacementInput] = useState("");
@@ -107,7 +109,7 @@ export function ReplaceTermSheet({ controller, document }: ReplaceTermSheetProps
       footer={footer}
       isLocked={mutation.isPending}
     >
-      <Column style={{ minHeight: PREVIEW_HEIGHT }}>
+      <Column style={{ minHeight: PREVIEW_HEIGHT_RATIO * height }}>
         {!term && terms.length > 0 && (
           <>
             <SectionTitle title={t("editor.replace.terms")} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
 
@@ -52,6 +52,16 @@ export function BlockEditor({
   });
   const terms = useMemo(() => listBlockTerms(document, blockId), [document, blockId]);
 
+  const input = useRef<TextInput>(null);
+  const { selectRange } = editorText;
+  const showRange = useCallback(
+    (range: Schemas["TextRange"]) => {
+      input.current?.focus();
+      selectRange(range);
+    },
+    [selectRange],
+  );
+
   const header = (
     <>
       <NavigationBar
@@ -78,6 +88,7 @@ export function BlockEditor({
       <ScrollBody style={styles.body}>
         <BlockContext document={document} blockId={blockId} claimIds={baseClaimIds} />
         <TextInput
+          ref={input}
           {...editorText.inputProps}
           aria-label={title}
           accessibilityLanguage={language}
@@ -91,7 +102,12 @@ export function BlockEditor({
           cursorColor={colors.accent}
           style={[getTextStyle("document", language), styles.input]}
         />
-        <BlockFindings document={document} blockId={blockId} status={status} />
+        <BlockFindings
+          document={document}
+          blockId={blockId}
+          status={status}
+          onShowRange={showRange}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -17,6 +17,7 @@ interface BlockFindingsProps {
   document: Document;
   blockId: string;
   status: SaveStatus;
+  onShowRange: (range: Schemas["TextRange"]) => void;
 }
 
 function SegmentFindingNote({ finding }: { finding: Schemas["SegmentFinding"] }): ReactNode {
@@ -32,7 +33,12 @@ function SegmentFindingNote({ finding }: { finding: Schemas["SegmentFinding"] })
   );
 }
 
-function renderFindingCards(document: Document, blockId: string): ReactNode[] {
+function renderFindingCards({
+  document,
+  blockId,
+  status,
+  onShowRange,
+}: BlockFindingsProps): ReactNode[] {
   const isInBlock = (finding: { blockId: string }): boolean => finding.blockId === blockId;
   if (document.kind === "translation") {
     return document.findings
@@ -49,21 +55,19 @@ function renderFindingCards(document: Document, blockId: string): ReactNode[] {
         language={document.body.language}
         blockText={blockText}
         location=""
+        onPress={status === "saved" ? () => onShowRange(finding.span) : undefined}
       />
     ));
 }
 
 /** The findings of the last save. Unsaved text is never reported as having none. */
-export const BlockFindings = memo(function BlockFindings({
-  document,
-  blockId,
-  status,
-}: BlockFindingsProps): ReactNode {
+export const BlockFindings = memo(function BlockFindings(props: BlockFindingsProps): ReactNode {
+  const { document, blockId, status } = props;
   const { t } = useTranslation();
   if (status !== "saved" && status !== "saving") {
     return <Tag icon={SAVE_STATUS_ICONS[status]} label={t("editor.checks.afterSave")} />;
   }
-  const cards = renderFindingCards(document, blockId);
+  const cards = renderFindingCards(props);
   if (cards.length > 0) return <Column gap="sm">{cards.slice(0, MAX_FINDING_COUNT)}</Column>;
   if (status === "saving")
     return <Tag icon={SAVE_STATUS_ICONS.saving} label={t("editor.checks.running")} />;

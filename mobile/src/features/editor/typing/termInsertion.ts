@@ -1,6 +1,6 @@
 /** Chooses, ranks and inserts the terms that the editor offers above the keyboard. */
 import type { Schemas } from "@/core/api";
-import type { Document } from "@/core/api/documents";
+import type { Document, DraftDocument } from "@/core/api/documents";
 import type { Language } from "@/core/i18n";
 
 import { hasWordSpaces } from "../changes/redline";
@@ -21,6 +21,28 @@ function formatLabeledTerm({ name, numeral }: Schemas["Term"], language: Languag
   );
 }
 
+/** The terms that the claim itself introduces, then those that claims refer to most often. */
+function sortClaimTerms(
+  { analysis, body }: DraftDocument,
+  claim: Schemas["ClaimAnalysis"],
+): string[] {
+  const inheritedTerms = analysis.claims
+    .filter(({ number }) => claim.parentNumbers.includes(number))
+    .flatMap(({ introducedTerms }) => introducedTerms);
+  const claimsText = body.claims.map(({ text }) => text).join("\n");
+  return claim.introducedTerms
+    .map((term) => ({
+      term,
+      isInherited: inheritedTerms.includes(term),
+      count: claimsText.split(term).length,
+    }))
+    .sort(
+      (first, second) =>
+        Number(first.isInherited) - Number(second.isInherited) || second.count - first.count,
+    )
+    .map(({ term }) => term);
+}
+
 /** A claim's back-references, a paragraph's parts with their numerals, or a segment's glossary. */
 export function listBlockTerms(document: Document, blockId: string): string[] {
   if (document.kind === "translation") {
@@ -32,7 +54,7 @@ export function listBlockTerms(document: Document, blockId: string): string[] {
   }
   const { analysis, body } = document;
   const claim = analysis.claims.find(({ id }) => id === blockId);
-  if (claim) return claim.introducedTerms;
+  if (claim) return sortClaimTerms(document, claim);
   const isParagraph = analysis.paragraphs.some(({ id }) => id === blockId);
   return body.terms.map((term) =>
     isParagraph ? formatLabeledTerm(term, body.language) : term.name,

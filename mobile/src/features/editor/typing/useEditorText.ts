@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import type { TextInputProps } from "react-native";
 
 import type { Schemas } from "@/core/api";
@@ -21,6 +21,7 @@ export interface EditorText {
   history: TextHistory;
   selection: TextRange;
   inputProps: Pick<TextInputProps, "value" | "selection" | "onChangeText" | "onSelectionChange">;
+  selectRange: (range: TextRange) => void;
   insertTerm: (term: string) => void;
   undoStep: () => void;
   redoStep: () => void;
@@ -47,6 +48,11 @@ export function useEditorText({
   // types would break CJK composition.
   const [selection, setSelection] = useState({ range: initialSelection, isControlled: true });
 
+  const selectRange = useCallback(
+    (range: TextRange) => setSelection({ range, isControlled: true }),
+    [],
+  );
+
   function changeHistory(nextHistory: TextHistory): void {
     onChange(nextHistory.text, latestHistory.current.text);
     latestHistory.current = nextHistory;
@@ -58,7 +64,7 @@ export function useEditorText({
     caret = findChangeEnd(latestHistory.current.text, nextHistory.text),
   ): void {
     changeHistory(nextHistory);
-    setSelection({ range: { start: caret, end: caret }, isControlled: true });
+    selectRange({ start: caret, end: caret });
   }
 
   function handleChangeText(text: string): void {
@@ -79,6 +85,7 @@ export function useEditorText({
       onSelectionChange: (event) =>
         setSelection({ range: event.nativeEvent.selection, isControlled: false }),
     },
+    selectRange,
     insertTerm: (term) => {
       const { text, caret } = insertTerm(
         latestHistory.current.text,
