@@ -30,6 +30,8 @@ def summarize_findings(findings):
     [
         ("en>ja", "The ratio is 1.035.", "比は１．０３５である。"),
         ("en>ja", "A first arm and a second arm turn.", "第1のアーム及び第２のアームが回る。"),
+        ("en>zh-Hans", "The weight is 3 to 5 million.", "分子量为300万至500万。"),
+        ("en>ja", "The width is half of the length.", "幅は長さの１／２である。"),
         ("zh-Hans>en", "设有三个弹簧。", "Three springs are provided."),
         ("zh-Hans>ja", "第十二机臂有三个孔。", "第１２のアームは３つの孔を有する。"),
         ("zh-Hans>ko", "第一二极管导通。", "제1 다이오드가 도통된다."),
@@ -210,6 +212,13 @@ def test_material_or_markush_group_is_no_transition(direction, source_text, text
     assert check_pair(direction, source_text, text, "claim") == []
 
 
+def test_everyday_senses_of_transition_words_pass():
+    source_text = "통신은 무선으로 이루어진다. 단말은 안테나를 가진다."
+    text = "Communication is wireless. The terminal includes an antenna."
+
+    assert check_pair("ko>en", source_text, text) == []
+
+
 def test_closed_transition_is_reported_beside_an_unrelated_open_word():
     source_text = "An arm comprising a hinge and a sleeve that has a bore."
     text = "ヒンジと、孔を有するスリーブと、からなるアーム。"
@@ -282,6 +291,10 @@ def test_untranslated_text_is_reported(direction, source_text, text, expected_co
 )
 def test_formula_or_citation_may_stay_untranslated(text):
     assert check_pair("en>ja", text, text) == []
+
+
+def test_japanese_list_without_kana_passes():
+    assert check_pair("en>ja", "40 control unit\n" * 8, "４０　制御部\n" * 8) == []
 
 
 NUMERIC_TEXT = st.text("0123456789１２.,- ²①ſİ万천十第一点aAm°%平成\n(") | st.text()

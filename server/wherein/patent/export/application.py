@@ -122,13 +122,18 @@ def lay_out_application(draft: Draft) -> list[Element]:
     return [*lay_out_description(draft), *lay_out_claims(draft), *lay_out_abstract(draft)]
 
 
+def mark_untranslated(source_text: str, language: Language) -> str:
+    """A label without text, as before an image of a formula, has nothing to mark."""
+    return f"{EXPORT_LABELS[language].untranslated} {source_text}" if source_text else ""
+
+
 def lay_out_translation(translation: Translation) -> list[Element]:
     """An untranslated segment is marked and keeps its source text, so no gap goes unnoticed."""
     language = translation.language
     return [
         Element(
             ELEMENT_KINDS[segment.kind],
-            segment.text.strip() or f"{EXPORT_LABELS[language].untranslated} {segment.source_text}",
+            segment.text.strip() or mark_untranslated(segment.source_text, language),
             format_segment_label(segment, language) or "",
         )
         for segment in translation.segments

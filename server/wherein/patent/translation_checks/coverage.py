@@ -66,12 +66,18 @@ def may_stay_untranslated(segment: Segment, direction: Direction) -> bool:
     return direction.source is Language.EN and (is_formula or bool(CITATION.search(text)))
 
 
+def is_in_language(text: str, language: Language) -> bool:
+    if is_written_in(text, language) or is_written_in(QUOTATION.sub(" ", text), language):
+        return True
+    # A Japanese list of parts can have no kana at all.
+    is_han_list = bool(HAN.search(text)) and "。" not in text
+    return language is Language.JA and is_han_list and not find_foreign_characters(text, language)
+
+
 def find_untranslated(segment: Segment, direction: Direction) -> SegmentFinding | None:
     if segment.source_text and not segment.text.strip():
         return create_segment_finding(SegmentFindingCode.MISSING_TRANSLATION, segment)
-    if is_written_in(QUOTATION.sub(" ", segment.text), direction.target):
-        return None
-    if is_written_in(segment.text, direction.target) or may_stay_untranslated(segment, direction):
+    if is_in_language(segment.text, direction.target) or may_stay_untranslated(segment, direction):
         return None
     return create_segment_finding(SegmentFindingCode.WRONG_LANGUAGE, segment)
 

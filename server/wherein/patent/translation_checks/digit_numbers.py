@@ -25,6 +25,8 @@ MULTIPLIER = f"(?:{'|'.join(MULTIPLIERS)})"
 DIGITS = r"(?:(?<![^\s(])\.)?[0-9]{1,30}+(?:(?: ?\.|,| (?=000))[0-9]{1,30}+){0,30}+"
 # "3 million", 1万5000, 1만 5천
 SCALE = rf"(?: ?{MULTIPLIER}{{1,2}}(?:[0-9]{{1,4}}| [0-9]{{1,4}}(?={MULTIPLIER}))?){{1,3}}"
+# The start of a range may share the scale of its end: "3 to 5 million".
+RANGE_END = rf" ?(?:[-~至到]|to|and|から|내지) ?[0-9.]{{1,9}} ?(?P<range_scale>{MULTIPLIER})"
 # The other multipliers also start words: 千克 is a kilogram, and 만 is "only".
 CERTAIN_SCALE = re.compile(r" ?(?:[a-z]|[十百千]?[万萬亿億억](?![向能]))")
 SIGN = r"(?:-|minus |negative |零下|[负負]|マイナス|영하 ?|마이너스 ?)"
@@ -47,7 +49,7 @@ def compile_number(language: Language) -> re.Pattern[str]:
     return re.compile(
         rf"(?:(?P<era>{'|'.join(ERA_OFFSETS)}) ?|(?P<figure>{figure})|(?P<sign>{SIGN}))?"
         rf"(?P<number>(?P<digits>{DIGITS})(?P<scale>{SCALE})?)"
-        r"(?=(?P<gap> ?)(?P<letter>[A-Za-z])(?![A-Za-z])|)"
+        rf"(?=(?P<gap> ?)(?P<letter>[A-Za-z])(?![A-Za-z])|{RANGE_END}|)"
     )
 
 
@@ -60,8 +62,9 @@ def compile_notations(language: Language) -> dict[Notation, re.Pattern[str]]:
         for words in (vocabulary.counters, vocabulary.compound_suffixes)
     )
     rate = r"1[^\d\s]{1,4} ?(?:あたり|当た?り|ごと|毎|당|마다)|1[日일] ?\d"
+    numerator = r"1/[2-9](?!\d)|(?:(?<=分の)|(?<=분의 ))1(?!\d)"
     return {
-        Notation.IMPLIED: re.compile(rf"\d{suffix}|[23]-?D(?![A-Za-z])|{rate}"),
+        Notation.IMPLIED: re.compile(rf"\d{suffix}|[23]-?D(?![A-Za-z])|{rate}|{numerator}"),
         Notation.COUNT: re.compile(rf"[12] ?{counter}"),
         Notation.INDEX: re.compile(r"(?<=[A-Za-z])\d(?!\.?\d)"),
     }
@@ -111,8 +114,8 @@ def list_readings(match: re.Match[str]) -> list[set[str]]:
         readings.append({f"-{digits}"})
     if match["era"] and digits.isdigit():
         readings.append({str(ERA_OFFSETS[match["era"]] + int(digits))})
-    if match["scale"]:
-        parts = SCALED_PART.findall(match["number"].replace(",", ""))
+    if scale := match["scale"] or match["range_scale"]:
+        parts = SCALED_PART.findall(digits.replace(",", "") + scale)
         readings.append({combine_values(MULTIPLIERS.get(part) or Decimal(part) for part in parts)})
     return readings
 
