@@ -27,6 +27,16 @@ async def test_run_creates_a_verified_document(account):
     assert document["findings"] == []
 
 
+async def test_claims_of_a_draft_keep_their_numbers_and_parents(account):
+    draft_run = await account.run_tool()
+    claims = await account.get_json(f"/runs/{draft_run['id']}/text", part="claims")
+
+    run = await account.run_tool(build_input(claims["text"]), outputLanguage="ko")
+
+    last_claim = run["output"]["translation"]["segments"][-1]
+    assert (last_claim["number"], last_claim["text"].split(",")[0]) == (12, "제10항에 있어서")
+
+
 async def test_acceptance_6_4500_characters_cost_3_credits(account):
     await request_run(account, "Arms fold" * 500, expectedCost=3)
 

@@ -3,8 +3,10 @@
 from functools import cache
 
 from dev.samples.files import load_sample
+from wherein.patent.claim_references import find_claim_references, get_parent_numbers
 from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS, format_claim_label, format_paragraph_label
+from wherein.patent.renumbering import renumber_references
 from wherein.patent.translation_checks.term_index import build_term_key
 
 # The other parts of the drafting sample differ by office.
@@ -35,18 +37,30 @@ def list_parallel_texts(language: Language) -> dict[tuple[str, int], str]:
     }
 
 
+def build_lookup_key(text: str, language: Language) -> str:
+    """Ignore claim references, because a draft renumbers the sample's claims."""
+    for reference in reversed(find_claim_references(text, language)):
+        text = text[: reference.span.start] + text[reference.span.end :]
+    return build_term_key(text, language)
+
+
 @cache
 def index_translations(source: Language, target: Language) -> dict[str, str]:
     target_texts = list_parallel_texts(target)
     return {
-        build_term_key(text, source): target_texts[key]
+        build_lookup_key(text, source): target_texts[key]
         for key, text in list_parallel_texts(source).items()
         if key in target_texts
     }
 
 
 def find_sample_translation(text: str, source: Language, target: Language) -> str | None:
-    return index_translations(source, target).get(build_term_key(text, source))
+    translation = index_translations(source, target).get(build_lookup_key(text, source))
+    if translation is None:
+        return None
+    parent_numbers = get_parent_numbers(text, source, 0)
+    number_map = dict.fromkeys(get_parent_numbers(translation, target, 0), parent_numbers)
+    return renumber_references(translation, target, number_map) if parent_numbers else translation
 
 
 def build_sample_text(language: Language) -> str:
@@ -63,5 +77,5 @@ def build_sample_text(language: Language) -> str:
         f"{format_paragraph_label(number, language)} {text}"
         for number, text in enumerate(sample["paragraphs"], start=FIRST_PARAGRAPH_NUMBER)
     ]
-    claims_heading, description_heading, _ = sample["headings"]
+    claims_heading, description_heading, *_ = sample["headings"]
     return "\n\n".join([claims_heading, *claims, description_heading, *paragraphs])
