@@ -18,16 +18,16 @@ SIGNAL_DISCLAIMERS = {
     Language.ZH_HANT: "僅供初步篩選參考，並非法律意見。請與合格的專利師或律師一同檢視。",
     Language.KO: "1차 검토용 참고 자료이며 법률 자문이 아닙니다. "
     "변리사나 변호사와 함께 검토하세요.",
-    Language.JA: "一次検討の目安であり、法的助言ではありません。"
-    "弁理士または弁護士とご確認ください。",
+    Language.JA: "一次評価の目安であり、法的助言ではありません。"
+    "弁理士または弁護士にご確認ください。",
 }
 PRACTICE_DISCLAIMERS = {
     Language.EN: "Practice, not a prediction or legal advice. "
     "Review it with a qualified patent attorney or agent.",
-    Language.ZH_HANS: "仅供演练，不是预测或法律意见。请与具备资质的专利代理师或律师共同审阅。",
+    Language.ZH_HANS: "仅供演练，不构成预测或法律意见。请与具备资质的专利代理师或律师共同审阅。",
     Language.ZH_HANT: "僅供演練，並非預測或法律意見。請與合格的專利師或律師一同檢視。",
     Language.KO: "연습용이며 예측이나 법률 자문이 아닙니다. 변리사나 변호사와 함께 검토하세요.",
-    Language.JA: "練習用であり、予測や法的助言ではありません。弁理士または弁護士とご確認ください。",
+    Language.JA: "練習用であり、予測や法的助言ではありません。弁理士または弁護士にご確認ください。",
 }
 
 DISCLAIMERS = {

@@ -57,7 +57,7 @@ async def test_export_replaces_an_invented_quote_with_a_warning():
         ("en", "No prior-art search was made"),
         ("zh-Hans", "未进行现有技术检索"),
         ("zh-Hant", "未進行先前技術檢索"),
-        ("ko", "선행기술 검색은 하지 않았"),
+        ("ko", "선행기술 조사는 하지 않았"),
         ("ja", "先行技術調査は行っていない"),
     ],
 )
