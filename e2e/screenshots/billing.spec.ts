@@ -11,29 +11,33 @@ test("account pages @main", async ({ page, t, account, sample, captureScreen }) 
   await account.setModelMode("error");
   await account.finishRun({ tool: "fto", productDescription: sample.description }, { projectId });
 
-  async function capturePage(titleKey: string, name: string): Promise<void> {
-    await page.getByRole("button", { name: new RegExp(`^${t(titleKey)}`) }).click();
-    await expect(page.getByRole("heading", { name: t(titleKey), exact: true })).toBeVisible();
+  async function capturePage(title: string, name: string): Promise<void> {
+    await page.getByRole("button", { name: new RegExp(`^${title}`) }).click();
+    await expect(page.getByRole("heading", { name: title, exact: true })).toBeVisible();
     await captureScreen(name);
   }
 
   await page.goto("/account");
   await expect(page.getByText(t("plans.states.active"))).toBeVisible();
   await captureScreen("billing-account");
-  await capturePage("credits.title", "billing-credits");
+  await capturePage(t("credits.title"), "billing-credits");
   await page.goBack();
-  await capturePage("account.yourData.title", "billing-your-data");
+  await capturePage(t("account.yourData.title"), "billing-your-data");
   await page.goBack();
-  await capturePage("account.disclaimer.title", "billing-disclaimer");
+  await capturePage(t("account.disclaimer.title"), "billing-disclaimer");
   await page.goBack();
-  await capturePage("account.settings.title", "billing-settings");
-  await capturePage("account.deletion.title", "billing-delete-account");
+  await capturePage(t("account.settings.title"), "billing-settings");
+  await capturePage(t("account.deletion.title"), "billing-delete-account");
 });
 
 test("plan states @main", async ({ page, t, account, captureScreen }) => {
   await buyPlan(account, { tier: "standard", interval: "month" });
 
-  async function captureAfter(storeChoice: string, notice: string, name: string): Promise<void> {
+  async function captureAfter(
+    storeChoice: string,
+    notice: "pastDue" | "ending" | "expired",
+    name: string,
+  ): Promise<void> {
     await page.getByRole("button", { name: t("plans.manage") }).click();
     await chooseInStore(page, storeChoice);
     await expect(page.getByText(t(`plans.notices.${notice}.message`))).toBeVisible();
@@ -110,6 +114,9 @@ test("purchase states", async ({ page, account, apiUrl, setOffline, captureScree
 test("Google sign-in that needs a code", async ({ page, captureScreen }) => {
   page.on("dialog", (dialog) => dialog.accept("you@company.com"));
   await page.goto("/");
+  await expect(page.getByText(/^Start with 5 free credits/)).toBeVisible();
+  await captureScreen("billing-google-welcome");
+
   await page.getByRole("button", { name: "Continue with Google" }).click();
   await expect(page.getByText(/Google doesn’t host this address/)).toBeVisible();
   await captureScreen("billing-google-code");

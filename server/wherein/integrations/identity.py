@@ -80,7 +80,7 @@ class GoogleIdentityVerifier:
         self.certificates_expire_at = get_current_time() + CERTIFICATES_LIFETIME
 
     def get_certificates(self, url: str, method: str) -> CertificatesResponse:
-        """Serve as google-auth's transport, whose own blocks and downloads on every call."""
+        """Replace google-auth's transport, which blocks and downloads them on every call."""
         return CertificatesResponse(self.certificates)
 
     async def verify_token(self, id_token: str) -> Identity:

@@ -77,7 +77,7 @@ async def apply_purchase(
 ) -> None:
     grants = update_subscription(subscription, purchase, now)
     if purchase.is_test:
-        # Test purchases are free and renew within minutes, so all of an account's share one key.
+        # Test purchases are free and renew within minutes, so an account has one key for all.
         is_paid = purchase.state is PurchaseState.PAID
         grants = [(f"test_purchase:{user.email}", purchase.plan.tier)] if is_paid else []
     for receipt_key, tier in grants:
