@@ -60,7 +60,7 @@ async def convert_uploaded_image(content: bytes) -> ConvertedImage:
         return await PARSER_POOL.call_function(convert_image, content)
     except ExtractionError as error:
         params = {"limit": FAILURE_LIMITS[error.code]} if error.code in FAILURE_LIMITS else {}
-        raise ApiError(422, error.code, error.message, **params) from None
+        raise ApiError(422, error.code.value, error.message, **params) from None
 
 
 async def build_attachment(

@@ -1,8 +1,7 @@
 from starlette.exceptions import HTTPException
 
+from wherein.core.error_codes import ErrorCode
 from wherein.core.schema import Schema
-
-ErrorCode = str
 
 
 class ErrorResponse(Schema):

@@ -25,7 +25,7 @@ async def convert_edit_errors() -> AsyncIterator[None]:
     try:
         yield
     except EditError as error:
-        raise ApiError(409, error.code, str(error), **error.params) from None
+        raise ApiError(409, error.code.value, str(error), **error.params) from None
 
 
 router = APIRouter(

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 
+from wherein.core.error_codes import ErrorCode
 from wherein.core.errors import ApiError
 from wherein.core.limits import (
     MAX_BLOCK_LENGTH,
@@ -25,7 +26,7 @@ def count_paragraphs(body: DocumentBody) -> int:
     return len(body.paragraphs) if isinstance(body, Draft) else 0
 
 
-LIMITS_BY_ERROR_CODE: dict[str, tuple[Callable[[DocumentBody], int], int]] = {
+LIMITS_BY_ERROR_CODE: dict[ErrorCode, tuple[Callable[[DocumentBody], int], int]] = {
     "document_too_long": (count_characters, MAX_DOCUMENT_LENGTH),
     "too_many_claims": (count_claims, MAX_EDITED_CLAIM_COUNT),
     "too_many_paragraphs": (count_paragraphs, MAX_PARAGRAPH_COUNT),

@@ -1,8 +1,14 @@
+import type { components } from "./schema";
+
+/** The server's codes, and the app's own for a request that got no response. */
+export type ErrorCode =
+  components["schemas"]["ErrorResponse"]["code"] | "network_error" | "request_timeout";
+
 /** A failed request. `status` is 0 when no response arrived. The app translates `code`. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: ErrorCode,
     message: string,
     readonly params: Record<string, string | number> = {},
   ) {
@@ -10,6 +16,6 @@ export class ApiError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, code: string): error is ApiError {
+export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
