@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { createStyles, spacing } from "@/core/theme";
-import { Button, EmptyState } from "@/shared/components";
+import { EmptyState } from "@/shared/components";
 import { DisconnectedFigure } from "@/shared/figures";
 
 /** Replaces the root layout after a render error, so it uses none of that layout's providers. */
@@ -17,9 +17,8 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
         figure={<DisconnectedFigure />}
         title={t("common.crashTitle")}
         message={t("common.crashMessage")}
-      >
-        <Button label={t("common.retry")} onPress={retry} />
-      </EmptyState>
+        action={{ label: t("common.retry"), onPress: retry }}
+      />
     </View>
   );
 }

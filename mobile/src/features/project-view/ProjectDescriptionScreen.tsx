@@ -90,7 +90,8 @@ function DescriptionForm({ project }: { project: Project }): ReactNode {
           error={lengthError ?? updateProject.error}
           multiline
           autoFocus
-          style={{ minHeight: 260 }}
+          scrollEnabled={false}
+          style={{ minHeight: 280 }}
         />
         {description !== project.description && (
           <TextButton isMuted label={t("projects.discardChanges")} onPress={clearUnsavedText} />

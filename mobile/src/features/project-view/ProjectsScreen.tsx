@@ -8,7 +8,6 @@ import { routes } from "@/core/navigation";
 import { spacing, useHasTwoPanes } from "@/core/theme";
 import { CreateProjectSheet, useProjectsQuery } from "@/features/projects";
 import {
-  Button,
   Column,
   Divider,
   EmptyState,
@@ -58,14 +57,8 @@ export function ProjectsScreen(): ReactNode {
             figure={<StackedSheetsFigure />}
             title={t("projects.emptyTitle")}
             message={t("projects.emptyMessage")}
-          >
-            <Button
-              icon={Plus}
-              label={t("projects.createFirst")}
-              onPress={createSheet.open}
-              style={styles.createButton}
-            />
-          </EmptyState>
+            action={{ icon: Plus, label: t("projects.createFirst"), onPress: createSheet.open }}
+          />
         </ScrollBody>
       )}
       {!!query.data?.length && (
@@ -97,5 +90,4 @@ const styles = StyleSheet.create({
   header: { paddingBottom: spacing.sm },
   fullWidth: { maxWidth: "100%" },
   listPane: { width: "38%", maxWidth: 400 },
-  createButton: { minWidth: 230 },
 });

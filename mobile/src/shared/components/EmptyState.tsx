@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/core/theme";
 
+import { Button } from "./Button";
 import { Text } from "./Text";
 
 interface EmptyStateProps {
@@ -10,10 +11,17 @@ interface EmptyStateProps {
   title: string;
   message: string;
   /** What to do next. */
+  action?: ComponentProps<typeof Button>;
   children?: ReactNode;
 }
 
-export function EmptyState({ figure, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  figure,
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
       {figure}
@@ -25,6 +33,7 @@ export function EmptyState({ figure, title, message, children }: EmptyStateProps
           {message}
         </Text>
       </View>
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </View>
   );
@@ -39,5 +48,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.xxxl,
   },
+  action: { minWidth: 230 },
   text: { maxWidth: 340, gap: spacing.sm },
 });

@@ -8,7 +8,6 @@ import { spacing } from "@/core/theme";
 
 import { getErrorMessage } from "../errorMessage";
 import { DisconnectedFigure, MagnifierFigure } from "../figures";
-import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { InlineError } from "./InlineError";
 import { Column } from "./Layout";
@@ -50,9 +49,8 @@ function QueryState({ query, skeleton = <Skeleton /> }: QueryFallbackProps): Rea
       figure={<DisconnectedFigure />}
       title={t("common.loadFailed")}
       message={getErrorMessage(query.error)}
-    >
-      <Button label={t("common.retry")} isLoading={query.isFetching} onPress={query.refetch} />
-    </EmptyState>
+      action={{ label: t("common.retry"), isLoading: query.isFetching, onPress: query.refetch }}
+    />
   );
 }
 
@@ -63,9 +61,8 @@ export function NotFoundState(): ReactNode {
       figure={<MagnifierFigure />}
       title={t("common.notFoundTitle")}
       message={t("common.errors.not_found")}
-    >
-      <Button label={t("common.goBack")} onPress={navigateBack} />
-    </EmptyState>
+      action={{ label: t("common.goBack"), onPress: navigateBack }}
+    />
   );
 }
 

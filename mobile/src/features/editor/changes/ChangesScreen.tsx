@@ -92,9 +92,8 @@ function DocumentChanges({ document }: { document: Document }): ReactNode {
             figure={<StackedSheetsFigure />}
             title={t("editor.changes.emptyTitle")}
             message={t("editor.changes.emptyMessage")}
-          >
-            <Button label={t("common.goBack")} onPress={navigateBack} />
-          </EmptyState>
+            action={{ label: t("common.goBack"), onPress: navigateBack }}
+          />
         </ScrollBody>
       ) : (
         <QueryFallback query={query} skeleton={SKELETON} />
