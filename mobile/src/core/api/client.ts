@@ -78,6 +78,10 @@ export async function sendRequest<Data>(
     })
     .finally(() => clearTimeout(timer));
   connection.onReachabilityChange(true);
+  // The caller would cache this user's data for whoever signs in next.
+  if (token && token !== connection.getToken()) {
+    throw new ApiError(401, "unauthorized", "the session ended before the response arrived");
+  }
   if (!response.ok) throw createResponseError(response.status, error, token);
   return { data: data as Data, response };
 }

@@ -30,6 +30,8 @@ async function activateSession(credentials: Credentials): Promise<void> {
 }
 
 export async function restoreSession({ tokenStore }: Services): Promise<void> {
+  // Android recreates its activity, and so the root layout, without restarting JavaScript.
+  if (useSessionStore.getState().session) return;
   const value = await tokenStore.readValue();
   if (value) await activateSession(JSON.parse(value) as Credentials);
 }
@@ -52,7 +54,10 @@ export async function endSession(services: Services, cause: "signOut" | "expired
   session.disconnectCache();
   useSessionStore.setState({ session: null, hasExpired: cause === "expired" });
   queryClient.clear();
-  await services.tokenStore.deleteValue();
-  await session.storage.removeItems(cause === "expired" ? CACHE_ITEM_PREFIX : "");
+  // One failed deletion must not prevent the others.
+  await Promise.allSettled([
+    services.tokenStore.deleteValue(),
+    session.storage.removeItems(cause === "expired" ? CACHE_ITEM_PREFIX : ""),
+  ]);
   services.sharing.deleteSharedFiles();
 }

@@ -1,12 +1,11 @@
 /** Stores each query as its own item, so that loaded screens stay readable offline. */
 import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 
-import type { UserStorage } from "./userStorage";
+import { countBytes, MAX_ITEM_BYTES, type UserStorage } from "./userStorage";
 
 export const CACHE_ITEM_PREFIX = "query:";
 
-// Android's AsyncStorage fails on a row over about 2 MB, and past 6 MB in all.
-const MAX_ITEM_BYTES = 1_800_000;
+// Android's AsyncStorage holds 6 MB in all, and typed text needs room too.
 const MAX_TOTAL_BYTES = 4_000_000;
 
 interface StoredQuery {
@@ -14,10 +13,6 @@ interface StoredQuery {
   data: unknown;
   /** Opening a screen refetches its queries, so this is also when it was last opened online. */
   updatedAt: number;
-}
-
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
 }
 
 /** Restores the stored queries, and stores later ones until the returned function is called. */

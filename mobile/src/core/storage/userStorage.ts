@@ -1,5 +1,26 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+// Android stores a row over about 2 MB but cannot read it, which would fail every later `open`.
+export const MAX_ITEM_BYTES = 1_800_000;
+
+export function countBytes(value: string): number {
+  return new TextEncoder().encode(value).length;
+}
+
+async function writeRow(key: string, value: string): Promise<void> {
+  const byteCount = countBytes(value);
+  if (byteCount > MAX_ITEM_BYTES) {
+    throw new Error(`value must have at most ${MAX_ITEM_BYTES} bytes, got ${byteCount}`);
+  }
+  await AsyncStorage.setItem(key, value);
+}
+
+/** Logs a failure, so that a caller need not await `write`. One that does still gets the error. */
+function logFailure(write: Promise<void>): Promise<void> {
+  write.catch((error: unknown) => console.warn("device storage write failed", error));
+  return write;
+}
+
 /** One user's items on the device. They are all read at sign-in, so reads are synchronous. */
 export class UserStorage {
   private constructor(
@@ -27,12 +48,12 @@ export class UserStorage {
 
   setItem(name: string, value: string): Promise<void> {
     this.items.set(name, value);
-    return AsyncStorage.setItem(this.keyPrefix + name, value);
+    return logFailure(writeRow(this.keyPrefix + name, value));
   }
 
   removeItem(name: string): Promise<void> {
     this.items.delete(name);
-    return AsyncStorage.removeItem(this.keyPrefix + name);
+    return logFailure(AsyncStorage.removeItem(this.keyPrefix + name));
   }
 
   /** Removes the items whose name contains `namePart`, such as the ID of a deleted project. */
