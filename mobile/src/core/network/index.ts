@@ -27,9 +27,11 @@ export function useNetworkMonitor(): void {
   const { isConnected, isServerReachable } = useNetworkStore();
 
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      focusManager.setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      focusManager.setFocused(state === "active");
+      // A suspended app misses network changes.
+      if (state === "active") void NetInfo.refresh();
+    });
     return () => subscription.remove();
   }, []);
 

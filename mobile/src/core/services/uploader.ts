@@ -33,6 +33,8 @@ export const nativeUploader: Uploader = {
   uploadFile: ({ fileUri, url, headers, fields, signal, onProgress }) =>
     new File(fileUri).upload(url, {
       uploadType: UploadType.MULTIPART,
+      // A background session on iOS waits for days instead of reporting a lost connection.
+      sessionType: "foreground",
       fieldName: "file",
       parameters: fields,
       headers,
