@@ -1,4 +1,11 @@
 export { type ColorName, type Colors, type Tone, toneColors } from "./colors";
-export { MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE, radius, spacing, useHasTwoPanes } from "./layout";
+export {
+  MAX_COLUMN_WIDTH,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  useHasTwoPanes,
+  useIsWindowShort,
+} from "./layout";
 export { fontAssets, fonts, getTextStyle, type TextVariant } from "./typography";
-export { createStyles, useColors, useIsDark } from "./useTheme";
+export { createStyles, useColors, useInputColors, useIsDark } from "./useTheme";

@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { Platform, StyleSheet, type TextInputProps, useColorScheme } from "react-native";
 
 import { usePreferences } from "@/core/storage/preferences";
 
@@ -12,6 +12,17 @@ export function useIsDark(): boolean {
 
 export function useColors(): Colors {
   return useIsDark() ? darkColors : lightColors;
+}
+
+/** The color props of every TextInput. */
+export function useInputColors(): TextInputProps {
+  const { accent, textMuted } = useColors();
+  // iOS colors its caret by `selectionColor`, with which Android would hide the selected text.
+  const caretColors =
+    Platform.OS === "ios"
+      ? { selectionColor: accent }
+      : { cursorColor: accent, selectionHandleColor: accent };
+  return { placeholderTextColor: textMuted, ...caretColors };
 }
 
 /** Builds a style sheet for each color scheme, and returns a hook that selects one. */

@@ -8,7 +8,13 @@ import { useEditSync } from "@/features/editor";
 import { usePurchaseSync } from "@/features/plans";
 import { QueryFallback, Screen } from "@/shared/components";
 
-const MODAL_OPTIONS = { presentation: "fullScreenModal", animation: "slide_from_bottom" } as const;
+// Not `fullScreenModal`: iOS then detaches the root view, whose safe area insets miss a rotation,
+// and shows any screen pushed above it, such as by a deep link, as a page sheet.
+const MODAL_OPTIONS = {
+  animation: "slide_from_bottom",
+  animationDuration: 300,
+  gestureEnabled: false,
+} as const;
 
 /** A deep link opens above the tabs, so its back button leads to Home. */
 export const signedInSettings = { anchor: "(tabs)" };

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { createStyles, radius, spacing, useIsDark } from "@/core/theme";
-import { Icon, Text, Touchable } from "@/shared/components";
+import { Icon, TabList, Text, Touchable } from "@/shared/components";
 
 /** The bar and its margin, above the bottom inset. */
 export const TAB_BAR_HEIGHT = 76;
@@ -31,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View style={[styles.bar, { bottom }]}>
       <TabBarBackground />
-      <View role="tablist" style={styles.tabs}>
+      <TabList style={styles.tabs}>
         {TABS.map(({ routeName, icon, labelKey }) => {
           const isSelected = state.routeNames[state.index] === routeName;
           const color = isSelected ? "text" : "textMuted";
@@ -55,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

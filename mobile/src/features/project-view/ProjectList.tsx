@@ -37,7 +37,11 @@ export function ProjectList({ selectedId, onSelect, onDeleted }: ProjectListProp
           onRefresh={query.refetch}
           onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
           renderItem={({ item }) => (
-            <View style={[styles.row, item.id === selectedId && styles.selected]}>
+            // A rename moves the row. If it were flattened, iOS would dismiss its open sheet.
+            <View
+              collapsable={false}
+              style={[styles.row, item.id === selectedId && styles.selected]}
+            >
               <ListRow
                 title={item.title}
                 subtitle={formatProjectDetails(item)}

@@ -11,7 +11,7 @@ import {
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { useIsOnline } from "@/core/network";
-import { spacing, useColors } from "@/core/theme";
+import { spacing, useColors, useIsWindowShort } from "@/core/theme";
 
 import { FooterHeightContext, useContentStyle } from "./Screen";
 
@@ -47,9 +47,11 @@ interface ScrollBodyProps {
 
 /** A screen's scrolling content. It keeps the focused input above the keyboard and the footer. */
 export function ScrollBody({ children, onRefresh, style }: ScrollBodyProps): ReactNode {
+  // The margin shows an input's hint or error. In a short window it would hide the caret.
+  const caretMargin = useIsWindowShort() ? spacing.sm : spacing.xxxl + spacing.xxl;
   return (
     <KeyboardAwareScrollView
-      bottomOffset={use(FooterHeightContext) + spacing.xxxl + spacing.xxl}
+      bottomOffset={use(FooterHeightContext) + caretMargin}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       refreshControl={useRefreshControl(onRefresh)}

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
-import { createStyles, MIN_TOUCH_SIZE, radius, spacing, useColors } from "@/core/theme";
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing, useInputColors } from "@/core/theme";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -18,7 +18,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useInputColors();
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={18} color="textMuted" />
@@ -26,8 +26,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.accent}
+        {...inputColors}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

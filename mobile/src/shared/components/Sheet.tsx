@@ -1,16 +1,18 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Keyboard,
   Modal,
   Platform,
   Pressable,
   ScrollView,
   StyleSheet,
+  TextInput,
   useWindowDimensions,
   View,
 } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -19,13 +21,16 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createStyles, radius, spacing } from "@/core/theme";
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing, useIsWindowShort } from "@/core/theme";
 
 import { Text } from "./Text";
 import type { SheetController } from "./useSheet";
 
 const OPEN_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 const CLOSE_TIMING = { duration: 160, easing: Easing.in(Easing.quad) };
+// Android's Modal has no onDismiss event, and the next screen can open the keyboard only after the
+// app's window has regained focus.
+const ANDROID_DISMISS_DELAY_MS = 80;
 const DISMISS_DISTANCE = 80;
 const MAX_SHEET_WIDTH = 560;
 
@@ -34,13 +39,21 @@ interface SheetProps {
   title: string;
   /** Mounted only while the sheet is shown, so its state resets between openings. */
   children: ReactNode;
-  /** Stay visible above and below the scrolling content. */
+  /** Stay visible above and below the content. In a short window they scroll with it. */
   header?: ReactNode;
   footer?: ReactNode;
   /** Stops the user from dismissing the sheet, such as while its request is pending. */
   isLocked?: boolean;
   /** Keeps a search field in `header` still while the number of results changes. */
   isFullHeight?: boolean;
+}
+
+/** Android ignores the keyboard request of `autoFocus`, made before the modal's window has focus. */
+function refocusInput(): void {
+  if (Platform.OS !== "android" || KeyboardController.isVisible()) return;
+  const input = TextInput.State.currentlyFocusedInput();
+  input?.blur();
+  input?.focus();
 }
 
 export function Sheet(props: SheetProps): ReactNode {
@@ -50,10 +63,10 @@ export function Sheet(props: SheetProps): ReactNode {
 
   useEffect(() => {
     if (isOpen || !isVisible) return;
+    Keyboard.dismiss();
     const timer = setTimeout(() => {
       setIsVisible(false);
-      // Android's Modal has no onDismiss event.
-      if (Platform.OS === "android") handleDismissed();
+      if (Platform.OS === "android") setTimeout(handleDismissed, ANDROID_DISMISS_DELAY_MS);
     }, CLOSE_TIMING.duration);
     return () => clearTimeout(timer);
   }, [isOpen, isVisible, handleDismissed]);
@@ -69,6 +82,7 @@ export function Sheet(props: SheetProps): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
+      onShow={() => setTimeout(refocusInput, OPEN_TIMING.duration)}
       onRequestClose={requestClose}
       onDismiss={handleDismissed}
     >
@@ -80,17 +94,16 @@ export function Sheet(props: SheetProps): ReactNode {
 function SheetPanel({
   controller: { isOpen },
   title,
-  header,
-  footer,
   isFullHeight,
-  children,
   onRequestClose,
+  ...bodyProps
 }: SheetProps & { onRequestClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const offset = useSharedValue(height);
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
 
   useEffect(() => {
     offset.set(isOpen ? withTiming(0, OPEN_TIMING) : withTiming(height, CLOSE_TIMING));
@@ -109,7 +122,12 @@ function SheetPanel({
   return (
     <GestureHandlerRootView style={styles.fill}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard's height already includes the bottom inset.
+        keyboardVerticalOffset={spacing.lg - paddingBottom}
+        style={[styles.fill, !isOpen && styles.closing]}
+      >
         <Pressable
           role="button"
           aria-label={t("common.close")}
@@ -117,17 +135,12 @@ function SheetPanel({
           style={[
             styles.dismissArea,
             !isFullHeight && styles.grow,
-            { minHeight: insets.top + spacing.xl },
+            { minHeight: insets.top + MIN_TOUCH_SIZE },
           ]}
         />
         <Animated.View
           onAccessibilityEscape={onRequestClose}
-          style={[
-            styles.panel,
-            isFullHeight && styles.grow,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-            panelStyle,
-          ]}
+          style={[styles.panel, isFullHeight && styles.grow, { paddingBottom }, panelStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.titleArea}>
@@ -137,23 +150,39 @@ function SheetPanel({
               </Text>
             </View>
           </GestureDetector>
-          {!!header && <View style={styles.content}>{header}</View>}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+          <SheetBody {...bodyProps} />
         </Animated.View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );
 }
 
+function SheetBody({
+  header,
+  footer,
+  children,
+}: Pick<SheetProps, "header" | "footer" | "children">): ReactNode {
+  const styles = useStyles();
+  const isWindowShort = useIsWindowShort();
+  const headerView = !!header && <View style={styles.content}>{header}</View>;
+  const footerView = !!footer && <View style={[styles.content, styles.footer]}>{footer}</View>;
+  return (
+    <>
+      {!isWindowShort && headerView}
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        {isWindowShort && headerView}
+        <View style={styles.content}>{children}</View>
+        {isWindowShort && footerView}
+      </ScrollView>
+      {!isWindowShort && footerView}
+    </>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
+  // A second tap on a closing sheet would repeat its action.
+  closing: { pointerEvents: "none" },
   backdrop: { backgroundColor: colors.backdrop },
   grow: { flexGrow: 1 },
   dismissArea: { outlineWidth: 0, outlineStyle: "solid" },

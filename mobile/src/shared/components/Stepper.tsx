@@ -2,7 +2,7 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import { createStyles } from "@/core/theme";
 
@@ -20,6 +20,12 @@ interface StepperProps {
 export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -27,9 +33,9 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         size={18}
         label={t("common.decrease", { label })}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text variant="numeric" align="center" aria-live="polite" style={styles.value}>
+      <Text variant="numeric" align="center" style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -37,7 +43,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         size={18}
         label={t("common.increase", { label })}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import {
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { type Language, useLanguage } from "@/core/i18n";
-import { createStyles, getTextStyle, MIN_TOUCH_SIZE, spacing, useColors } from "@/core/theme";
+import { createStyles, getTextStyle, MIN_TOUCH_SIZE, spacing, useInputColors } from "@/core/theme";
 
 import { formatNumber } from "../format";
 import { countCharacters } from "../text";
@@ -44,7 +44,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useInputColors();
   const interfaceLanguage = useLanguage();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -62,8 +62,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         accessibilityHint={hint}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.accent}
+        {...inputColors}
         maxFontSizeMultiplier={2}
         onFocus={(event) => {
           setIsFocused(true);
@@ -77,6 +76,7 @@ export function TextField({
           props.multiline
             ? [getTextStyle("document", language ?? interfaceLanguage), styles.multiline]
             : styles.singleLine,
+          props.multiline && props.scrollEnabled !== false && styles.scrolling,
           isFocused && styles.focused,
           !!error && styles.invalid,
           style,
@@ -150,7 +150,6 @@ const useStyles = createStyles((colors) => ({
   },
   multiline: {
     minHeight: 172,
-    maxHeight: 260,
     paddingHorizontal: 14,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
@@ -160,6 +159,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  scrolling: { maxHeight: 224 },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.accent },
 }));

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 
 import { createStyles, MIN_TOUCH_SIZE, spacing } from "@/core/theme";
 
+import { TabList } from "./TabList";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -27,7 +28,7 @@ export function UnderlineTabs<Value extends string>({
         alwaysBounceHorizontal={false}
         contentContainerStyle={styles.content}
       >
-        <View role="tablist" style={styles.list}>
+        <TabList style={styles.list}>
           {tabs.map((tab) => {
             const isSelected = tab.value === value;
             return (
@@ -56,7 +57,7 @@ export function UnderlineTabs<Value extends string>({
               </Touchable>
             );
           })}
-        </View>
+        </TabList>
       </ScrollView>
     </View>
   );
