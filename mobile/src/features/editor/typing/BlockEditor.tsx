@@ -4,16 +4,15 @@ import { TextInput } from "react-native";
 
 import type { Schemas } from "@/core/api";
 import type { Document } from "@/core/api/documents";
-import { navigateBack } from "@/core/navigation";
 import { createStyles, getTextStyle, spacing, useColors } from "@/core/theme";
-import { Button, DisclaimerBanner, NavigationBar, Screen, ScrollBody } from "@/shared/components";
+import { Screen, ScrollBody } from "@/shared/components";
 
 import { getBlockLabel } from "../blocks";
 import { useSaveStatus } from "../sync/hooks";
 import type { PendingEdit, TextEdit } from "../sync/pendingEdit";
-import { SaveStatusLabel } from "../sync/SaveStatusLabel";
 import { BlockContext } from "./BlockContext";
 import { BlockFindings } from "./BlockFindings";
+import { EditorHeader } from "./EditorHeader";
 import { EditorNotice } from "./EditorNotice";
 import { EditorToolbar } from "./EditorToolbar";
 import { listBlockTerms } from "./termInsertion";
@@ -62,19 +61,10 @@ export function BlockEditor({
     [selectRange],
   );
 
-  const header = (
-    <>
-      <NavigationBar
-        title={title}
-        leading={<SaveStatusLabel status={status} />}
-        trailing={<Button variant="plain" label={t("common.done")} onPress={navigateBack} />}
-      />
-      <DisclaimerBanner tool={document.kind === "draft" ? "drafting" : "translation"} />
-    </>
-  );
+  const tool = document.kind === "draft" ? "drafting" : "translation";
   return (
     <Screen
-      header={header}
+      header={<EditorHeader title={title} status={status} tool={tool} />}
       footer={<EditorToolbar editorText={editorText} terms={terms} language={language} />}
       isFooterFlush
     >
