@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.drafting import write_draft
 from tests.support.exports import export_text, export_word, get_word_text, render_content
-from wherein.patent.claim_parser import parse_claims
+from wherein.patent.claims.parser import parse_claims
 from wherein.patent.languages import Language
 from wherein.patent.translation import Segment, Translation
 

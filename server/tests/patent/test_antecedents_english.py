@@ -1,8 +1,8 @@
 import pytest
 
 from wherein.patent.antecedents import check_antecedents
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.languages import Language
-from wherein.patent.parsed_claim import ParsedClaim
 
 
 def check_claim(text):

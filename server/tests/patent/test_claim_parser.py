@@ -1,7 +1,7 @@
 import pytest
 
 from wherein.patent.application_parser import parse_application
-from wherein.patent.claim_parser import parse_claims
+from wherein.patent.claims.parser import parse_claims
 from wherein.patent.languages import Language
 
 FIRST = "A lamp comprising a base."

@@ -1,6 +1,6 @@
 import pytest
 
-from wherein.patent.claim_references import find_claim_references, get_parent_numbers
+from wherein.patent.claims.references import find_claim_references, get_parent_numbers
 from wherein.patent.languages import Language
 
 

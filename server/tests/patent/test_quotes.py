@@ -1,6 +1,6 @@
 import pytest
 
-from wherein.patent.quotes import find_quote
+from wherein.patent.text.quotes import find_quote
 
 
 @pytest.mark.parametrize(

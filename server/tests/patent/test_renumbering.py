@@ -3,10 +3,10 @@ import random
 import pytest
 
 from wherein.patent.checks.dependencies import is_conjunctive
-from wherein.patent.claim_references import find_claim_references, get_parent_numbers
+from wherein.patent.claims.references import find_claim_references, get_parent_numbers
+from wherein.patent.claims.renumbering import renumber_references
 from wherein.patent.languages import Language
 from wherein.patent.offices import OFFICE_RULES, Office
-from wherein.patent.renumbering import renumber_references
 
 CLAIM_COUNT = 12
 CLAIMS = {

@@ -1,8 +1,8 @@
 import pytest
 
 from wherein.patent.languages import Language
-from wherein.patent.length import count_words
-from wherein.patent.scripts import detect_language, is_written_in
+from wherein.patent.text.length import count_words
+from wherein.patent.text.scripts import detect_language, is_written_in
 
 SENTENCES = {
     Language.EN: "The lamp (灯) has a heavy base.",

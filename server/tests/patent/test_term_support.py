@@ -1,7 +1,7 @@
 import pytest
 
 from wherein.patent.checks.term_support import check_term_support
-from wherein.patent.claim_parser import parse_draft_claims
+from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Block
 from wherein.patent.languages import Language
 

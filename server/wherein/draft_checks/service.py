@@ -10,12 +10,12 @@ from wherein.core.settings import Settings
 from wherein.documents.sources import load_source_draft
 from wherein.draft_checks.schemas import CheckedClaim, DraftCheckRequest, DraftCheckResponse
 from wherein.patent.checks import CheckReport, check_draft, check_text
-from wherein.patent.claim_parser import parse_draft_claims
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Draft
 from wherein.patent.languages import Language
 from wherein.patent.offices import OFFICE_BY_LANGUAGE, Office
-from wherein.patent.parsed_claim import ParsedClaim
-from wherein.patent.scripts import detect_language
+from wherein.patent.text.scripts import detect_language
 
 
 async def run_draft_checks(

@@ -4,14 +4,15 @@ from collections import defaultdict
 
 from wherein.core.schema import Schema
 from wherein.patent.checks import SkippedCheck, check_draft
-from wherein.patent.claim_parser import parse_draft_claims
+from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Draft, SectionKind
-from wherein.patent.findings import Finding, TextRange, convert_to_text_range
+from wherein.patent.findings import Finding
 from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS, format_paragraph_label
-from wherein.patent.length import count_words
 from wherein.patent.terms.cross_references import find_cross_references
 from wherein.patent.terms.part_labels import find_description_labels
+from wherein.patent.text.length import count_words
+from wherein.patent.text.spans import TextRange, convert_to_text_range
 
 BACK_REFERENCE_MARKERS = {
     Language.EN: "the ",

@@ -4,11 +4,11 @@ import re
 from dataclasses import dataclass
 from itertools import pairwise
 
-from wherein.patent.claim_parser import LINE_FINAL_PERIOD, PARAGRAPH_LABEL, extract_claims
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.claims.parser import LINE_FINAL_PERIOD, PARAGRAPH_LABEL, extract_claims
 from wherein.patent.draft import Block
 from wherein.patent.headings import DESCRIPTION_KINDS, FIELD_CODE, Part, PartKind
 from wherein.patent.languages import Language
-from wherein.patent.parsed_claim import ParsedClaim
 
 PARAGRAPH_BREAK = re.compile(r"(?<=[.。．])\n|\n\n")
 # Three or more lines such as "10 base". In prose, the numeral follows the name.

@@ -3,10 +3,11 @@
 import re
 from functools import lru_cache
 
-from wherein.patent.findings import Span
 from wherein.patent.lexicons import CONNECTOR_WORD, FIGURE_KEYWORD, LEXICONS
-from wherein.patent.patterns import SPACE, WORD_START, fold_width
-from wherein.patent.units import UNIT
+from wherein.patent.quantities.units import UNIT
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.patterns import SPACE, WORD_START
+from wherein.patent.text.spans import Span
 
 COUNTRY_CODE = r"(?:PCT/[A-Z]{2}|U\.S\.|US|EP|WO|CN|ZL|TW|KR|JP|DE|GB|FR|CA|AU)(?:-[ABU]\d?)?"
 DOCUMENT_KEYWORD = "|".join(lexicon.patent_keyword for lexicon in LEXICONS.values())

@@ -1,17 +1,12 @@
 """What the deterministic checks report."""
 
 import hashlib
-import re
-from bisect import bisect_left
 from enum import StrEnum
 from functools import lru_cache
-from typing import NamedTuple
 
 from wherein.core.schema import Schema
 from wherein.patent.draft import Block
-
-# The characters that take two UTF-16 code units.
-ASTRAL_CHARACTER = re.compile("[\U00010000-\U0010ffff]")
+from wherein.patent.text.spans import Span, TextRange, convert_to_text_range
 
 
 class FindingSeverity(StrEnum):
@@ -75,20 +70,6 @@ SEVERITY_BY_CODE = {
 }
 
 
-class Span(NamedTuple):
-    """A half-open range of code point indexes."""
-
-    start: int
-    end: int
-
-
-class TextRange(Schema):
-    """A half-open range of UTF-16 code units, the unit of JavaScript string indexes."""
-
-    start: int
-    end: int
-
-
 class Finding(Schema):
     id: str
     code: FindingCode
@@ -100,21 +81,9 @@ class Finding(Schema):
     params: dict[str, str | int]
 
 
-# This cache and the next keep the time linear when one long block has many findings.
-@lru_cache(maxsize=16)
-def find_astral_indexes(text: str) -> list[int]:
-    return [match.start() for match in ASTRAL_CHARACTER.finditer(text)]
-
-
 @lru_cache(maxsize=16)
 def hash_block_text(text: str) -> str:
     return hashlib.sha256(text.encode()).hexdigest()
-
-
-def convert_to_text_range(text: str, span: Span) -> TextRange:
-    astral_indexes = find_astral_indexes(text)
-    start, end = (index + bisect_left(astral_indexes, index) for index in span)
-    return TextRange(start=start, end=end)
 
 
 def create_finding(

@@ -7,9 +7,9 @@ from typing import NamedTuple
 
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import INVISIBLE_CHARACTERS, SPACE, fold_width
+from wherein.patent.text.folding import INVISIBLE_CHARACTER, fold_width
+from wherein.patent.text.patterns import SPACE
 
-INVISIBLE_CHARACTER = re.compile(f"[{INVISIBLE_CHARACTERS}]")
 PAGE_NUMBER = r"- ?\d{1,4} ?-"
 PUBLICATION_NUMBER = r"(?:\d{1,3} )?(?:US|CN|EP|JP|TW|WO) ?\d[\d ,/-]{5,16}[ABCU]\d?"
 # The number of a field on the front page of a publication, such as (54) for the title.

@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from wherein.patent.languages import Language
-from wherein.patent.length import CHARACTER_COUNTED_LANGUAGES
-from wherein.patent.quotes import find_quote
+from wherein.patent.text.length import CHARACTER_COUNTED_LANGUAGES
+from wherein.patent.text.quotes import find_quote
 
 # No input or reply contains NUL, so a match cannot span two texts.
 TEXT_SEPARATOR = "\0"

@@ -6,7 +6,7 @@ from pydantic import BaseModel
 
 from wherein.patent.citations import find_unsupplied_patent_numbers
 from wherein.patent.languages import LANGUAGE_NAMES, Language
-from wherein.patent.scripts import is_written_in
+from wherein.patent.text.scripts import is_written_in
 
 
 def collect_texts(value: object, excluded_fields: Collection[str] = ()) -> list[str]:

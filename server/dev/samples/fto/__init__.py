@@ -3,8 +3,8 @@ import re
 from dev.samples.clauses import list_clauses
 from dev.samples.files import load_sample
 from dev.samples.types import PromptData, ReplyBuilders
-from wherein.patent.claim_parser import parse_claims
-from wherein.patent.scripts import detect_language
+from wherein.patent.claims.parser import parse_claims
+from wherein.patent.text.scripts import detect_language
 
 # For each sample element that has a quote, the wording that makes a clause a fitting one.
 QUOTE_PATTERNS = {

@@ -3,10 +3,10 @@
 from functools import cache
 
 from dev.samples.files import load_sample
-from wherein.patent.claim_references import find_claim_references, get_parent_numbers
+from wherein.patent.claims.references import find_claim_references, get_parent_numbers
+from wherein.patent.claims.renumbering import renumber_references
 from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS, format_claim_label, format_paragraph_label
-from wherein.patent.renumbering import renumber_references
 from wherein.patent.translation_checks.term_index import build_term_key
 
 # The other parts of the drafting sample differ by office.

@@ -7,8 +7,8 @@ succeed and the simulated provider takes a realistic time.
 from itertools import cycle
 
 from dev.samples.files import load_sample
-from wherein.patent.claim_references import get_parent_numbers
-from wherein.patent.renumbering import format_reference
+from wherein.patent.claims.references import get_parent_numbers
+from wherein.patent.claims.renumbering import format_reference
 from wherein.patent.translation import Direction, Segment
 from wherein.patent.translation_checks.coverage import measure_content
 from wherein.patent.translation_checks.number_mentions import Notation

@@ -7,7 +7,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.editing import build_draft
-from wherein.patent.claim_references import get_parent_numbers
+from wherein.patent.claims.references import get_parent_numbers
 from wherein.patent.draft import Claim
 from wherein.patent.editing.claim_actions import list_claim_actions
 from wherein.patent.editing.claims import DependentAction, delete_claim, insert_claim, move_claim

@@ -6,7 +6,7 @@ import pytest
 from tests.support.models import ScriptedModel, is_retry
 from wherein.integrations.language_model import InputImage
 from wherein.patent.languages import Language
-from wherein.patent.scripts import is_written_in
+from wherein.patent.text.scripts import is_written_in
 from wherein.tools.context import SourceAttachment, Sources, ToolContext
 from wherein.tools.discovery.export import format_discovery
 from wherein.tools.discovery.pipeline import run_discovery

@@ -4,7 +4,7 @@ from dev.samples.invention import SAMPLE_DESCRIPTIONS
 from tests.support.drafting import write_draft
 from tests.support.models import ScriptedModel, is_retry
 from wherein.patent.checks import check_draft
-from wherein.patent.claim_parser import parse_draft_claims
+from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.languages import Language
 
 pytestmark = pytest.mark.parametrize("language", Language)

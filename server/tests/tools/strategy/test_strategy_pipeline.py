@@ -6,7 +6,7 @@ from dev.language_model import FakeModelMode
 from tests.support.models import ScriptedModel, is_retry
 from wherein.patent.languages import Language
 from wherein.patent.offices import Office
-from wherein.patent.scripts import is_written_in
+from wherein.patent.text.scripts import is_written_in
 from wherein.tools.context import SourceAttachment, Sources, ToolContext
 from wherein.tools.failures import ToolError
 from wherein.tools.strategy.export import format_strategy

@@ -2,9 +2,9 @@
 
 from wherein.patent.antecedents import cjk, english
 from wherein.patent.antecedents.dependency_paths import find_unresolved_references
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.findings import Finding, FindingCode, create_finding
 from wherein.patent.languages import Language
-from wherein.patent.parsed_claim import ParsedClaim
 
 
 def check_antecedents(claims: list[ParsedClaim], language: Language) -> list[Finding]:

@@ -7,7 +7,6 @@ import re
 from collections.abc import Iterator
 
 from wherein.patent.antecedents.mentions import BackReference, ClaimMentions
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
 from wherein.patent.terms.cjk import (
     IGNORED_IN_KEY,
@@ -18,9 +17,10 @@ from wherein.patent.terms.cjk import (
     get_term_text,
 )
 from wherein.patent.terms.cjk_patterns import MAX_TERM_LENGTH, ORDINAL
-from wherein.patent.terms.folded_text import FoldedText, fold_characters
 from wherein.patent.terms.key_index import KeyIndex, Units
 from wherein.patent.terms.word_lists import WORD_LISTS, WORD_PATTERNS
+from wherein.patent.text.folding import FoldedText, fold_characters
+from wherein.patent.text.spans import Span
 
 # Stands for every ordinal of a range such as 第1~第4.
 ANY_ORDINAL = "#"

@@ -5,7 +5,7 @@ from functools import reduce
 from operator import and_
 
 from wherein.patent.antecedents.mentions import BackReference, ClaimMentions
-from wherein.patent.parsed_claim import ParsedClaim
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.terms.key_index import Units
 
 

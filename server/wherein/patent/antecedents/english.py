@@ -9,10 +9,10 @@ import snowballstemmer
 
 from wherein.patent.antecedents.english_exemptions import is_exempt
 from wherein.patent.antecedents.mentions import BackReference, ClaimMentions
-from wherein.patent.findings import Span
 from wherein.patent.terms.english import MODIFIER_CLASSES, Phrase, find_claim_phrases, get_span
 from wherein.patent.terms.english_words import WORD_CACHE_SIZE, WORDS, Token, WordClass, has_suffix
 from wherein.patent.terms.key_index import Units
+from wherein.patent.text.spans import Span
 
 CONNECTOR = r",?\s+(?:(?:and/or|and|or|through)\s+)?"
 CONJUNCTION = re.compile(rf"{CONNECTOR}(?P<article>(?:the|said|an?)\s+)?")

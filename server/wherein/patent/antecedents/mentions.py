@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from wherein.patent.findings import Span
 from wherein.patent.terms.key_index import Units
+from wherein.patent.text.spans import Span
 
 
 class BackReference(NamedTuple):

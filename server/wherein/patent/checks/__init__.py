@@ -20,13 +20,13 @@ from wherein.patent.checks.report import CheckReport, SkippedCheck, SkipReason, 
 from wherein.patent.checks.skipping import list_skipped_checks, skip_all_checks
 from wherein.patent.checks.term_support import check_term_support
 from wherein.patent.checks.wording import check_indefinite_words, check_limiting_words
-from wherein.patent.claim_parser import parse_draft_claims
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Draft, SectionKind
 from wherein.patent.findings import Finding
 from wherein.patent.languages import Language
 from wherein.patent.offices import OFFICE_BY_LANGUAGE, OFFICE_RULES, Office
-from wherein.patent.parsed_claim import ParsedClaim
-from wherein.patent.scripts import is_written_in
+from wherein.patent.text.scripts import is_written_in
 
 __all__ = [
     "CheckReport",

@@ -6,9 +6,11 @@ from functools import partial
 
 from wherein.patent.citations import find_missing_figures, find_unsupplied_patent_numbers
 from wherein.patent.draft import Block, Draft, Feature
-from wherein.patent.findings import Finding, FindingCode, Span, create_finding
-from wherein.patent.measurements import find_unsupplied_measurements
-from wherein.patent.patterns import SPACE, fold_width
+from wherein.patent.findings import Finding, FindingCode, create_finding
+from wherein.patent.quantities.measurements import find_unsupplied_measurements
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.patterns import SPACE
+from wherein.patent.text.spans import Span
 
 
 def find_feature_name(name: str, text: str) -> Span | None:

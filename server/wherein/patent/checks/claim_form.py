@@ -2,12 +2,12 @@
 
 import re
 
-from wherein.patent.checks.spans import find_opening_span
-from wherein.patent.findings import Finding, FindingCode, FindingSeverity, Span, create_finding
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.findings import Finding, FindingCode, FindingSeverity, create_finding
 from wherein.patent.offices import OFFICE_RULES, Office
-from wherein.patent.parsed_claim import ParsedClaim
-from wherein.patent.patterns import fold_width
-from wherein.patent.sentences import find_sentence_break
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.sentences import find_opening_span, find_sentence_break
+from wherein.patent.text.spans import Span
 
 # A period or comma before a digit is part of a number.
 INSIGNIFICANT_CHARACTERS = re.compile(r"[\s;:、。]+|[.,](?!\d)")

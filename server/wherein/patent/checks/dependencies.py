@@ -2,7 +2,8 @@
 
 from collections.abc import Iterator
 
-from wherein.patent.claim_references import (
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.claims.references import (
     ClaimReference,
     Connector,
     ReferenceKind,
@@ -12,7 +13,6 @@ from wherein.patent.claim_references import (
 from wherein.patent.findings import Finding, FindingCode, create_finding
 from wherein.patent.languages import Language
 from wherein.patent.offices import OFFICE_RULES, NestingBan, Office, OfficeRules
-from wherein.patent.parsed_claim import ParsedClaim
 
 Violation = tuple[FindingCode, dict[str, str | int]]
 

@@ -2,13 +2,13 @@
 
 from itertools import accumulate
 
-from wherein.patent.checks.spans import find_opening_span
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Block
 from wherein.patent.findings import Finding, FindingCode, create_finding
 from wherein.patent.languages import Language
-from wherein.patent.length import count_characters, count_words
 from wherein.patent.offices import OFFICE_RULES, Office
-from wherein.patent.parsed_claim import ParsedClaim
+from wherein.patent.text.length import count_characters, count_words
+from wherein.patent.text.sentences import find_opening_span
 
 
 def check_length(

@@ -4,11 +4,12 @@ from collections import defaultdict
 from dataclasses import dataclass
 
 from wherein.patent.draft import Block
-from wherein.patent.findings import Finding, FindingCode, Span, create_finding
+from wherein.patent.findings import Finding, FindingCode, create_finding
 from wherein.patent.languages import Language
-from wherein.patent.patterns import fold_width
 from wherein.patent.terms.key_index import Units
 from wherein.patent.terms.part_labels import PartName, find_description_labels
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.spans import Span
 
 # A second numeral that is used more often than this, relative to the first, labels a second part.
 MAX_TYPO_RATIO = 0.25

@@ -1,8 +1,8 @@
 from enum import StrEnum
 
 from wherein.core.schema import Schema
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.findings import Finding, FindingCode
-from wherein.patent.parsed_claim import ParsedClaim
 
 
 class SkipReason(StrEnum):

@@ -2,10 +2,10 @@
 
 import re
 
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Block
 from wherein.patent.findings import Finding, FindingCode, create_finding
 from wherein.patent.languages import Language
-from wherein.patent.parsed_claim import ParsedClaim
 from wherein.patent.terms.cjk_patterns import ORDINAL
 from wherein.patent.terms.claim_terms import ClaimTerm, find_claim_terms, split_units
 from wherein.patent.terms.english_words import INHERENT_WORDS, WORDS

@@ -5,13 +5,15 @@ from collections import defaultdict
 from collections.abc import Iterator
 from functools import cache
 
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Block
-from wherein.patent.findings import Finding, FindingCode, Span, create_finding
+from wherein.patent.findings import Finding, FindingCode, create_finding
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
 from wherein.patent.lexicons.en import LIMITING_WORDS, NON_LIMITING_PHRASES
-from wherein.patent.parsed_claim import ParsedClaim
-from wherein.patent.patterns import WORD_START, fold_width
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.patterns import WORD_START
+from wherein.patent.text.spans import Span
 
 
 @cache

@@ -4,10 +4,10 @@ import re
 from dataclasses import dataclass
 
 from wherein.core.schema import Schema
+from wherein.patent.claims.renumbering import format_reference
 from wherein.patent.draft import Draft
 from wherein.patent.editing.dependencies import ClaimGraph
 from wherein.patent.languages import Language
-from wherein.patent.renumbering import format_reference
 
 # The subject of a claim lies within this many characters of its start or end.
 SUBJECT_WINDOW_LENGTH = 200

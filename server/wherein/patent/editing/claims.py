@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from enum import StrEnum
 
-from wherein.patent.claim_references import get_parent_numbers
+from wherein.patent.claims.references import get_parent_numbers
 from wherein.patent.draft import Claim, Draft
 from wherein.patent.editing.blocks import get_claim_number, replace_draft_texts
 from wherein.patent.editing.dependencies import ClaimGraph

@@ -1,6 +1,6 @@
 """The dependency graph of a draft's claims, by claim number."""
 
-from wherein.patent.claim_references import find_claim_references
+from wherein.patent.claims.references import find_claim_references
 from wherein.patent.draft import Draft
 
 

@@ -3,11 +3,12 @@
 from collections.abc import Mapping, Sequence
 
 from wherein.patent.citations import find_patent_numbers
-from wherein.patent.claim_references import ClaimReference, Connector, find_claim_references
+from wherein.patent.claims.references import ClaimReference, Connector, find_claim_references
+from wherein.patent.claims.renumbering import renumber_references
 from wherein.patent.draft import Block, Draft
 from wherein.patent.editing.blocks import index_blocks
 from wherein.patent.languages import Language
-from wherein.patent.renumbering import renumber_references, replace_spans
+from wherein.patent.text.spans import replace_spans
 
 # Replaces a reference whose claims are all deleted, since its number now means another claim.
 DELETED_CLAIM_PLACEHOLDERS = {

@@ -4,8 +4,8 @@ import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
+from wherein.patent.text.spans import Span
 
 # A match must not split a run of one of these scripts: "pin" in "spindle", ピン in スピンドル.
 LATIN = "[0-9A-Za-zÀ-ÖØ-öø-ÿ０-９Ａ-Ｚａ-ｚ]"

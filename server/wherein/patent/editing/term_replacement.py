@@ -12,8 +12,8 @@ from wherein.patent.draft import Block, Draft
 from wherein.patent.editing.blocks import replace_draft_texts
 from wherein.patent.editing.errors import EditError, EditErrorCode
 from wherein.patent.editing.term_matching import find_substitutions
-from wherein.patent.findings import Span, hash_block_text
-from wherein.patent.renumbering import replace_spans
+from wherein.patent.findings import hash_block_text
+from wherein.patent.text.spans import Span, replace_spans
 
 CONTEXT_LENGTH = 36
 HAN_CHARACTER = re.compile(r"[\u3400-\u9fff]")

@@ -15,7 +15,7 @@ from wherein.patent.layout import (
     format_paragraph_label,
     localize_digits,
 )
-from wherein.patent.patterns import fold_width
+from wherein.patent.text.folding import fold_width
 from wherein.patent.translation import SegmentKind, Translation, format_segment_label
 
 ELEMENT_KINDS = {

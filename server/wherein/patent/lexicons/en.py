@@ -4,7 +4,7 @@ from wherein.patent.lexicons.lexicon import (
     ReferencePatterns,
     ReferenceWording,
 )
-from wherein.patent.patterns import SPACE, match_words
+from wherein.patent.text.patterns import SPACE, match_words
 
 # Their periods end no sentence. Text in the other languages uses them too.
 ABBREVIATIONS = """e.g, i.e, fig, figs, no, nos, approx, ca, cf, vs, wt, vol, mol, eq, seq, resp,

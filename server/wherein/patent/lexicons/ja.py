@@ -5,7 +5,7 @@ from wherein.patent.lexicons.lexicon import (
     ReferencePatterns,
     ReferenceWording,
 )
-from wherein.patent.patterns import SPACE, match_cjk_words
+from wherein.patent.text.patterns import SPACE, match_cjk_words
 
 CLAIM = match_cjk_words("請求項, 特許請求の範囲, 請求の範囲")
 AMONG = match_cjk_words("の, のうち, のうちの, の内, の内の, 中, 中の, までの, までのうち")

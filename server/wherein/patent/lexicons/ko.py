@@ -4,7 +4,7 @@ from wherein.patent.lexicons.lexicon import (
     ReferencePatterns,
     ReferenceWording,
 )
-from wherein.patent.patterns import SPACE, match_cjk_words
+from wherein.patent.text.patterns import SPACE, match_cjk_words
 
 RANGE_CONNECTOR = match_cjk_words("내지, 부터")
 OR_CONNECTOR = match_cjk_words("또는, 혹은, 이나")

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from wherein.patent.patterns import NO_MATCH
+from wherein.patent.text.patterns import NO_MATCH
 
 
 @dataclass(frozen=True, kw_only=True)

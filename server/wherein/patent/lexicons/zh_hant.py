@@ -5,7 +5,7 @@ from wherein.patent.lexicons.lexicon import (
     ReferencePatterns,
     ReferenceWording,
 )
-from wherein.patent.patterns import SPACE, match_cjk_words
+from wherein.patent.text.patterns import SPACE, match_cjk_words
 
 CLAIM = match_cjk_words("請求項, 申請專利範圍, 權利要求")
 AMONG = match_cjk_words("中, 中的, 中之, 的, 之, 之中, 其中")

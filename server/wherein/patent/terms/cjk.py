@@ -4,11 +4,11 @@ import re
 from functools import lru_cache
 from typing import NamedTuple
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
 from wherein.patent.terms.cjk_patterns import compile_phrase_pattern
-from wherein.patent.terms.folded_text import FoldedText, fold_characters
 from wherein.patent.terms.word_lists import WORD_LISTS
+from wherein.patent.text.folding import FoldedText, fold_characters
+from wherein.patent.text.spans import Span
 
 # Chinese and Japanese need a space only between Latin words. Others come from PDF layout.
 STRAY_WHITESPACE = re.compile(r"\s(?:(?<![a-z]\s)|(?![a-z]))\s*")

@@ -4,14 +4,14 @@ import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from wherein.patent.findings import Span
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.languages import Language
-from wherein.patent.parsed_claim import ParsedClaim
 from wherein.patent.terms import cjk, english
 from wherein.patent.terms.cjk_patterns import ORDINAL
 from wherein.patent.terms.english_words import get_lemma
 from wherein.patent.terms.key_index import Units
 from wherein.patent.terms.word_lists import WORD_LISTS
+from wherein.patent.text.spans import Span
 
 ENGLISH_WORD = re.compile(r"[^\W\d]\w*")
 CJK_NUMBER = re.compile(f"{ORDINAL}|[0-9]+[a-z]*")

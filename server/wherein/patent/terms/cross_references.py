@@ -4,9 +4,9 @@ import math
 from collections import defaultdict
 from typing import NamedTuple
 
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Block
 from wherein.patent.languages import Language
-from wherein.patent.parsed_claim import ParsedClaim
 from wherein.patent.terms.claim_terms import ClaimTerm, find_claim_terms, split_units
 from wherein.patent.terms.key_index import KeyIndex, Units
 

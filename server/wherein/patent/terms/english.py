@@ -5,8 +5,8 @@ from enum import Enum, auto
 from functools import cached_property, lru_cache
 from itertools import pairwise
 
-from wherein.patent.findings import Span
 from wherein.patent.terms.english_words import WORDS, Token, WordClass, tokenize_text
+from wherein.patent.text.spans import Span
 
 # Bounds the work per phrase.
 MAX_PHRASE_LENGTH = 10

@@ -5,16 +5,16 @@ from collections.abc import Iterator
 from functools import cache, lru_cache
 from typing import NamedTuple
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import fold_width
+from wherein.patent.quantities.units import UNIT
 from wherein.patent.terms import cjk
 from wherein.patent.terms.cjk_patterns import ORDINAL
 from wherein.patent.terms.english_words import WORDS, WordClass, classify_word, get_lemma
 from wherein.patent.terms.key_index import Units
 from wherein.patent.terms.word_lists import WORD_LISTS, WORD_PATTERNS
-from wherein.patent.units import UNIT
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.spans import Span
 
 MAX_ENGLISH_NAME_LENGTH = 60
 MAX_CJK_NAME_LENGTH = 20

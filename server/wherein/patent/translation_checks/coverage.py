@@ -4,9 +4,9 @@ import re
 from collections.abc import Iterator
 from functools import cache
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
-from wherein.patent.scripts import CHARACTER_SETS, HAN, HANGUL, KANA, is_written_in
+from wherein.patent.text.scripts import CHARACTER_SETS, HAN, HANGUL, KANA, is_written_in
+from wherein.patent.text.spans import Span
 from wherein.patent.translation import Direction, Segment
 from wherein.patent.translation_checks.findings import (
     SegmentFinding,

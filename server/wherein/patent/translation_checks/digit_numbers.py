@@ -6,10 +6,10 @@ from collections.abc import Iterator
 from decimal import Decimal
 from functools import cache
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import NO_MATCH, match_cjk_words
+from wherein.patent.text.patterns import NO_MATCH, match_cjk_words
+from wherein.patent.text.spans import Span
 from wherein.patent.translation_checks.number_mentions import (
     MULTIPLIERS,
     Notation,

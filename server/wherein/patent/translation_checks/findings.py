@@ -2,13 +2,8 @@ import hashlib
 from enum import StrEnum
 
 from wherein.core.schema import Schema
-from wherein.patent.findings import (
-    FindingSeverity,
-    Span,
-    TextRange,
-    convert_to_text_range,
-    hash_block_text,
-)
+from wherein.patent.findings import FindingSeverity, hash_block_text
+from wherein.patent.text.spans import Span, TextRange, convert_to_text_range
 from wherein.patent.translation import Segment
 
 

@@ -5,7 +5,7 @@ from decimal import Decimal
 from enum import Enum, auto
 from typing import NamedTuple
 
-from wherein.patent.findings import Span
+from wherein.patent.text.spans import Span
 
 MULTIPLIERS = {
     **dict.fromkeys(["十"], 10),

@@ -4,11 +4,11 @@ import re
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import zip_longest
 
-from wherein.patent.claim_references import ClaimReference
-from wherein.patent.findings import Span
+from wherein.patent.claims.references import ClaimReference
 from wherein.patent.languages import Language
-from wherein.patent.measurements import Measurement, find_measurements
-from wherein.patent.patterns import fold_width
+from wherein.patent.quantities.measurements import Measurement, find_measurements
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.spans import Span
 from wherein.patent.translation import Direction, Segment
 from wherein.patent.translation_checks.digit_numbers import find_digit_numbers
 from wherein.patent.translation_checks.findings import (

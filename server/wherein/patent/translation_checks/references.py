@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
-from wherein.patent.claim_references import ClaimReference, Connector, find_claim_references
+from wherein.patent.claims.references import ClaimReference, Connector, find_claim_references
 from wherein.patent.translation import Direction, Segment, SegmentKind
 from wherein.patent.translation_checks.findings import (
     SegmentFinding,

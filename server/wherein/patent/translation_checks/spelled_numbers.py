@@ -4,10 +4,10 @@ import re
 from collections.abc import Iterator
 from functools import cache
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import match_cjk_words, match_words, split_word_list
+from wherein.patent.text.patterns import match_cjk_words, match_words, split_word_list
+from wherein.patent.text.spans import Span
 from wherein.patent.translation_checks.number_mentions import (
     MULTIPLIERS,
     Notation,

@@ -3,11 +3,11 @@
 import re
 from collections.abc import Iterable, Iterator
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
-from wherein.patent.patterns import NO_MATCH
 from wherein.patent.terms.english_words import get_lemma
-from wherein.patent.terms.folded_text import fold_characters
+from wherein.patent.text.folding import fold_characters
+from wherein.patent.text.patterns import NO_MATCH
+from wherein.patent.text.spans import Span
 
 WORD = re.compile(r"[^\W_]+")
 SEPARATOR = r"[\s-]*+"

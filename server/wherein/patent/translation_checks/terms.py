@@ -3,9 +3,9 @@
 import re
 from collections.abc import Iterator, Sequence
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
-from wherein.patent.patterns import fold_width
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.spans import Span
 from wherein.patent.translation import Direction, Segment
 from wherein.patent.translation_checks.findings import (
     SegmentFinding,

@@ -2,9 +2,9 @@
 
 from collections.abc import Iterator
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
-from wherein.patent.terms.folded_text import fold_characters
+from wherein.patent.text.folding import fold_characters
+from wherein.patent.text.spans import Span
 from wherein.patent.translation import Direction, Segment, SegmentKind
 from wherein.patent.translation_checks.findings import (
     SegmentFinding,

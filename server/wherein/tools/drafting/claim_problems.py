@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from wherein.patent.checks import check_claims
-from wherein.patent.claim_parser import parse_draft_claims
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Block
 from wherein.patent.findings import FindingCode
 from wherein.patent.languages import LANGUAGE_NAMES, Language
 from wherein.patent.offices import OFFICE_BY_LANGUAGE
-from wherein.patent.parsed_claim import ParsedClaim
-from wherein.patent.scripts import is_written_in
+from wherein.patent.text.scripts import is_written_in
 from wherein.tools.drafting.replies import ClaimReply
 
 BROKEN_DEPENDENCY_MESSAGES = {

@@ -6,8 +6,8 @@ A claim set is an independent claim and its dependents. Each is numbered from 1 
 import asyncio
 from collections.abc import Sequence
 
+from wherein.patent.claims.renumbering import renumber_references
 from wherein.patent.languages import Language
-from wherein.patent.renumbering import renumber_references
 from wherein.tools.concurrency import run_stage
 from wherein.tools.context import Stage, ToolContext
 from wherein.tools.drafting.claim_problems import ClaimProblem, find_claim_problems

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 
 from wherein.patent.checks.additions import find_feature_name
-from wherein.patent.claim_references import find_claim_references
+from wherein.patent.claims.references import find_claim_references
 from wherein.patent.draft import Claim, Feature
 from wherein.patent.languages import Language
 from wherein.tools.drafting.normalization import normalize_phrase

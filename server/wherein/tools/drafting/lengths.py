@@ -1,8 +1,8 @@
 """Sizes the draft to the disclosure. Counts are English words unless named otherwise."""
 
 from wherein.patent.languages import Language
-from wherein.patent.length import count_characters
-from wherein.patent.scripts import detect_language
+from wherein.patent.text.length import count_characters
+from wherein.patent.text.scripts import detect_language
 
 # The characters that carry the content of one English word.
 CHARACTERS_PER_WORD = {

@@ -8,8 +8,8 @@ from typing import cast
 from wherein.integrations.language_model import InputImage
 from wherein.patent.draft import Feature, Term
 from wherein.patent.languages import LANGUAGE_NAMES, Language
-from wherein.patent.patterns import fold_width
-from wherein.patent.scripts import is_written_in
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.scripts import is_written_in
 from wherein.tools.concurrency import run_stage
 from wherein.tools.context import Stage, ToolContext
 from wherein.tools.drafting.disclosure import build_disclosure

@@ -5,11 +5,11 @@ from collections.abc import Sequence
 from wherein.patent.checks.limits import check_abstract_length
 from wherein.patent.checks.term_support import check_term_support
 from wherein.patent.citations import find_missing_figures, find_unsupplied_patent_numbers
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Block
 from wherein.patent.languages import LANGUAGE_NAMES, Language
 from wherein.patent.offices import OFFICE_BY_LANGUAGE
-from wherein.patent.parsed_claim import ParsedClaim
-from wherein.patent.scripts import is_written_in
+from wherein.patent.text.scripts import is_written_in
 from wherein.tools.drafting.outline import Outline
 
 # A shorter paragraph may be only a list of foreign technical terms.

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 
-from wherein.patent.claim_parser import parse_draft_claims
+from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Claim, SectionKind
 from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from itertools import count
 
-from wherein.patent.claim_parser import parse_draft_claims
+from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Block, Draft, Figure, Section, SectionKind
 from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS

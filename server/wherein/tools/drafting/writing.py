@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from functools import partial
 
 from wherein.integrations.language_model import InputImage
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Feature, SectionKind
 from wherein.patent.languages import Language
-from wherein.patent.parsed_claim import ParsedClaim
 from wherein.tools.context import ToolContext
 from wherein.tools.drafting.excerpts import select_excerpts
 from wherein.tools.drafting.lengths import format_length

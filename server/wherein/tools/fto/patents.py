@@ -4,12 +4,12 @@ import re
 from dataclasses import dataclass
 
 from wherein.patent.citations import find_patent_numbers
-from wherein.patent.claim_parser import parse_claims
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.claims.parser import parse_claims
 from wherein.patent.languages import Language
-from wherein.patent.length import count_words
-from wherein.patent.parsed_claim import ParsedClaim
-from wherein.patent.scripts import detect_language
-from wherein.patent.sentences import find_sentence_break
+from wherein.patent.text.length import count_words
+from wherein.patent.text.scripts import detect_language
+from wherein.patent.text.sentences import find_sentence_break
 from wherein.tools.context import Sources
 from wherein.tools.fto.schemas import FtoInput, PatentQuote
 from wherein.tools.quote_lookup import look_up_quote, unwrap_lines

@@ -2,16 +2,11 @@
 
 import re
 
-from wherein.patent.findings import (
-    Finding,
-    FindingCode,
-    FindingSeverity,
-    Span,
-    convert_to_text_range,
-)
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.findings import Finding, FindingCode, FindingSeverity
 from wherein.patent.languages import Language
-from wherein.patent.length import CHARACTER_COUNTED_LANGUAGES
-from wherein.patent.parsed_claim import ParsedClaim
+from wherein.patent.text.length import CHARACTER_COUNTED_LANGUAGES
+from wherein.patent.text.spans import Span, convert_to_text_range
 from wherein.tools.levels import Level
 from wherein.tools.mock_exam.schemas import CheckObjection, DraftQuote, Ground, ObjectedClaim
 from wherein.tools.mock_exam.source import ExaminedDraft

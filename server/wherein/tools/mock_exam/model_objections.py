@@ -1,7 +1,7 @@
 """Verifies the model's objections against the draft."""
 
+from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Block
-from wherein.patent.parsed_claim import ParsedClaim
 from wherein.tools.mock_exam.replies import ObjectionReply
 from wherein.tools.mock_exam.schemas import DraftQuote, ModelObjection, ObjectedClaim
 from wherein.tools.mock_exam.source import ExaminedDraft

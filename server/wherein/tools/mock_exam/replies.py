@@ -4,7 +4,7 @@ import re
 
 from wherein.core.schema import InputSchema
 from wherein.patent.languages import Language
-from wherein.patent.quotes import find_quote
+from wherein.patent.text.quotes import find_quote
 from wherein.tools.generation import Prompt
 from wherein.tools.levels import Level
 from wherein.tools.mock_exam.schemas import Ground

@@ -5,9 +5,10 @@ from uuid import UUID
 from pydantic import Field
 
 from wherein.core.schema import InputSchema, Schema
-from wherein.patent.findings import Finding, TextRange
+from wherein.patent.findings import Finding
 from wherein.patent.languages import Language
 from wherein.patent.offices import Office
+from wherein.patent.text.spans import TextRange
 from wherein.tools.fields import PastedText
 from wherein.tools.levels import Level
 

@@ -5,13 +5,13 @@ from functools import cached_property
 from uuid import UUID
 
 from wherein.patent.checks import SkipReason, check_draft, check_text
-from wherein.patent.claim_parser import extract_claims, parse_draft_claims
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.claims.parser import extract_claims, parse_draft_claims
 from wherein.patent.draft import Block
 from wherein.patent.findings import Finding
 from wherein.patent.languages import Language
 from wherein.patent.offices import Office
-from wherein.patent.parsed_claim import ParsedClaim
-from wherein.patent.scripts import detect_language
+from wherein.patent.text.scripts import detect_language
 from wherein.tools.context import SourceDraft, Sources
 from wherein.tools.mock_exam.schemas import MockExamInput
 

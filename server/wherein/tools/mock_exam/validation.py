@@ -1,8 +1,8 @@
 from wherein.core.errors import ApiError
 from wherein.core.limits import MAX_RUN_TEXT_LENGTH
-from wherein.patent.claim_parser import parse_claims, parse_draft_claims
+from wherein.patent.claims.parser import parse_claims, parse_draft_claims
 from wherein.patent.draft import Draft
-from wherein.patent.scripts import detect_language
+from wherein.patent.text.scripts import detect_language
 from wherein.tools.context import Sources
 from wherein.tools.mock_exam.schemas import MockExamInput
 from wherein.tools.mock_exam.source import get_draft_text, list_pending_claims

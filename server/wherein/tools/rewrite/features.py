@@ -3,7 +3,7 @@
 from uuid import uuid4
 
 from wherein.patent.checks.additions import find_feature_name
-from wherein.patent.claim_parser import parse_draft_claims
+from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Block, Draft, Feature
 from wherein.patent.terms.claim_terms import find_claim_terms
 from wherein.tools.drafting.features import CLAUSE_DELIMITER, verify_feature

@@ -8,12 +8,12 @@ from uuid import uuid4
 from wherein.core.limits import MAX_BLOCK_LENGTH
 from wherein.integrations.language_model import LanguageModel
 from wherein.patent.analysis import analyze_claims
-from wherein.patent.claim_references import get_parent_numbers
+from wherein.patent.claims.references import get_parent_numbers
 from wherein.patent.draft import Block, Draft
 from wherein.patent.editing.blocks import get_block, get_claim_number
 from wherein.patent.editing.suggestions import Suggestion
 from wherein.patent.languages import LANGUAGE_NAMES
-from wherein.patent.scripts import is_written_in
+from wherein.patent.text.scripts import is_written_in
 from wherein.tools.context import ToolContext
 from wherein.tools.drafting.normalization import normalize_claim, normalize_paragraphs
 from wherein.tools.generation import Prompt, generate_reply

@@ -4,7 +4,7 @@ import re
 
 from pydantic import BaseModel
 
-from wherein.patent.patterns import fold_width
+from wherein.patent.text.folding import fold_width
 from wherein.tools.verification import collect_texts
 
 # At most two digits, which excludes a calendar year such as "2026年".

@@ -6,7 +6,7 @@ from pydantic import BaseModel
 
 from wherein.patent.languages import Language
 from wherein.patent.offices import Office
-from wherein.patent.quotes import find_quote
+from wherein.patent.text.quotes import find_quote
 from wherein.tools.concurrency import run_stage
 from wherein.tools.context import Progress, Stage, ToolContext
 from wherein.tools.generation import Prompt, generate_reply

@@ -2,10 +2,10 @@
 
 from wherein.core.errors import ApiError
 from wherein.core.limits import MAX_TRANSLATION_LENGTH
-from wherein.patent.headings import INVISIBLE_CHARACTER
 from wherein.patent.languages import Language
-from wherein.patent.length import count_words
-from wherein.patent.scripts import list_plausible_languages
+from wherein.patent.text.folding import INVISIBLE_CHARACTER
+from wherein.patent.text.length import count_words
+from wherein.patent.text.scripts import list_plausible_languages
 from wherein.patent.translation import Direction
 from wherein.tools.context import Sources
 from wherein.tools.translation.schemas import TranslationInput

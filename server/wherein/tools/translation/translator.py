@@ -10,7 +10,7 @@ from pydantic import Field
 from wherein.core.schema import InputSchema
 from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS
-from wherein.patent.patterns import fold_width
+from wherein.patent.text.folding import fold_width
 from wherein.patent.translation import Direction, Segment, format_segment_label
 from wherein.patent.translation_checks import SegmentFinding
 from wherein.tools.context import ToolContext

@@ -2,15 +2,15 @@
 
 from typing import NamedTuple
 
-from wherein.patent.claim_labels import LABEL, Label, select_labels
-from wherein.patent.claim_parser import (
+from wherein.patent.claims.labels import LABEL, Label, select_labels
+from wherein.patent.claims.parser import (
     extract_unnumbered_claims,
     find_claims_end,
     find_claims_start,
 )
 from wherein.patent.headings import Part, PartKind
 from wherein.patent.languages import Language
-from wherein.patent.patterns import fold_width
+from wherein.patent.text.folding import fold_width
 from wherein.patent.translation import SegmentKind
 from wherein.tools.translation.segmentation.passage import Passage
 

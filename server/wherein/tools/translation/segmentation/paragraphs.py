@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 
-from wherein.patent.claim_parser import PARAGRAPH_LABEL
+from wherein.patent.claims.parser import PARAGRAPH_LABEL
 from wherein.patent.languages import Language
 from wherein.patent.translation import SegmentKind
 from wherein.tools.translation.segmentation.passage import Passage

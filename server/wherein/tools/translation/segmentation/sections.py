@@ -4,7 +4,6 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 
 from wherein.patent.headings import (
-    INVISIBLE_CHARACTER,
     MAX_PAGE_HEADER_LENGTH,
     Part,
     PartKind,
@@ -12,7 +11,7 @@ from wherein.patent.headings import (
     compile_page_header,
 )
 from wherein.patent.languages import Language
-from wherein.patent.patterns import fold_width
+from wherein.patent.text.folding import INVISIBLE_CHARACTER, fold_width
 
 
 @dataclass

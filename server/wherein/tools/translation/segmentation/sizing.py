@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 
-from wherein.patent.sentences import SENTENCE_END
+from wherein.patent.text.sentences import SENTENCE_END
 from wherein.patent.translation import SegmentKind
 from wherein.tools.translation.segmentation.passage import Passage
 from wherein.tools.translation.segmentation.wrapping import measure_width

@@ -1,9 +1,11 @@
-"""Finds the periods that end a sentence."""
+"""Finds where sentences and clauses end."""
 
 import re
 
 from wherein.patent.lexicons.en import ABBREVIATIONS
-from wherein.patent.patterns import fold_width, split_word_list
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.patterns import split_word_list
+from wherein.patent.text.spans import Span
 
 NOT_ABBREVIATION = "".join(
     rf"(?<!\b{re.escape(word)}\.)" for word in split_word_list(ABBREVIATIONS)
@@ -20,6 +22,9 @@ SHORT_TOKEN = re.compile(r"(?<![A-Za-z\d])(?:[A-Za-z]{1,3}|\d+|[ivx]+) ?\Z")
 LIST_MARKER = re.compile(r"(?:^|[:;,\n]|\band|\bor) ?\(?(?:[A-Za-z]|\d+|[ivx]+) ?\Z")
 MAX_TOKEN_LENGTH = 10
 NEXT_WORD = re.compile(r"\s*+(?:(?P<capitalized>[A-Z][a-z ])|[^\W\d])")
+
+
+OPENING = re.compile(r"[^,:;.，：；、。\n]{0,80}(?!(?<=[A-Za-z])[A-Za-z])")
 
 
 def mask_parentheticals(text: str) -> str:
@@ -40,3 +45,9 @@ def find_sentence_break(text: str) -> int | None:
         if period[0] == "。" or not exemption.search(text, max(0, index - MAX_TOKEN_LENGTH), index):
             return index
     return None
+
+
+def find_opening_span(text: str) -> Span:
+    """Return the first phrase of `text`, which marks a finding about a whole block."""
+    match = OPENING.match(text)
+    return Span(0, match.end() if match else 0)

@@ -5,12 +5,13 @@ from dataclasses import dataclass
 from enum import Enum, auto
 from functools import cache
 
-from wherein.patent.claim_references import compile_grammar, find_claim_references
-from wherein.patent.findings import Span
+from wherein.patent.claims.references import compile_grammar, find_claim_references
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import SPACE, fold_width, match_cjk_words
-from wherein.patent.sentences import SENTENCE_END
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.patterns import SPACE, match_cjk_words
+from wherein.patent.text.sentences import SENTENCE_END
+from wherein.patent.text.spans import Span
 
 KEYWORD = rf"(?:(?i:claims?)|{match_cjk_words('請求項, 청구항, 权利要求, 權利要求')})"
 NUMBERS = r"(?P<number>[1-9]\d{0,3}+)(?:\.? ?(?:[-~]|to|내지|至|乃至) ?(?P<last>\d{1,9}+))?(?!\d)"

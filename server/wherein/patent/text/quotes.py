@@ -6,8 +6,8 @@ from array import array
 from functools import lru_cache
 from typing import NamedTuple
 
-from wherein.patent.findings import Span
-from wherein.patent.patterns import INVISIBLE_CHARACTERS, fold_width
+from wherein.patent.text.folding import INVISIBLE_CHARACTERS, fold_width
+from wherein.patent.text.spans import Span
 
 QUOTATION_MARKS = "\"'`‘’‚“”„«»‹›「」『』〝〞〟"
 # A hyphen after a letter may be a line wrap. One before a digit is a sign or a range.

@@ -5,17 +5,17 @@ from collections.abc import Sequence
 from itertools import groupby
 from typing import NamedTuple
 
-from wherein.patent.claim_labels import (
+from wherein.patent.claims.labels import (
     Label,
     find_label_candidates,
     rate_first_labels,
     select_labels,
 )
-from wherein.patent.claim_references import get_parent_numbers
+from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.claims.references import get_parent_numbers
 from wherein.patent.draft import Block
 from wherein.patent.headings import DESCRIPTION_KINDS, Part, PartKind, split_at_headings
 from wherein.patent.languages import Language
-from wherein.patent.parsed_claim import ParsedClaim
 
 PARAGRAPH_LABEL = re.compile(r"^[\[【［] ?\d{4,5} ?[\]】］]", re.MULTILINE)
 LINE_FINAL_PERIOD = re.compile(r"[.。．]$", re.MULTILINE)

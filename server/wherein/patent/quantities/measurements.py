@@ -6,11 +6,11 @@ from decimal import Decimal
 from functools import lru_cache
 from typing import NamedTuple
 
-from wherein.patent.findings import Span
 from wherein.patent.lexicons import CONNECTOR_WORD, FIGURE_KEYWORD, LEXICONS
 from wherein.patent.lexicons.en import RANGE_INTRODUCERS
-from wherein.patent.patterns import fold_width
-from wherein.patent.units import UNIT, UNIT_OR_HOMOGRAPH, UNITS_BY_SPELLING
+from wherein.patent.quantities.units import UNIT, UNIT_OR_HOMOGRAPH, UNITS_BY_SPELLING
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.spans import Span
 
 MULTIPLIERS = {"千": 1000, "천": 1000, "万": 10_000, "萬": 10_000, "만": 10_000}
 NUMBER_WORDS = {

@@ -6,11 +6,12 @@ from dataclasses import dataclass
 from enum import Enum, auto
 from functools import cache
 
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import SPACE, WORD_START, fold_width
-from wherein.patent.units import UNIT
+from wherein.patent.quantities.units import UNIT
+from wherein.patent.text.folding import fold_width
+from wherein.patent.text.patterns import SPACE, WORD_START
+from wherein.patent.text.spans import Span
 
 # Bounds the work per claim, so that "claims 1-999999999" costs no more than a real range.
 MAX_PARENT_COUNT = 300

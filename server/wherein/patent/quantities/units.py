@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from wherein.patent.lexicons import LEXICONS
-from wherein.patent.patterns import split_word_list
+from wherein.patent.text.patterns import split_word_list
 
 
 class Unit(NamedTuple):

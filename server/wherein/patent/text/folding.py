@@ -1,10 +1,30 @@
-"""A copy of a text that is easier to match, with a map back to the original's indexes."""
+"""Folds width and case, so that one pattern matches every spelling."""
 
 import re
 from bisect import bisect_right
 
-from wherein.patent.findings import Span
-from wherein.patent.patterns import fold_width
+from wherein.patent.text.spans import Span
+
+# Soft hyphen, zero-width space, word joiner and byte order mark.
+INVISIBLE_CHARACTERS = "\u00ad\u200b\u2060\ufeff"
+INVISIBLE_CHARACTER = re.compile(f"[{INVISIBLE_CHARACTERS}]")
+
+FULL_WIDTH_OFFSET = 0xFEE0
+WIDTH_TABLE = {
+    **{code + FULL_WIDTH_OFFSET: code for code in range(ord("!"), ord("~") + 1)},
+    **str.maketrans("\u3000\u00a0〜∼､｡\u2010\u2011\u2012\u2013\u2014\u2212", "  ~~、。------"),
+}
+FOLDABLE_CHARACTER = re.compile(f"[{''.join(map(chr, WIDTH_TABLE))}]")
+
+
+def fold_width(text: str) -> str:
+    """Replace full-width forms and dashes with ASCII. Unlike NFKC, this preserves every index."""
+    if text.isascii():
+        return text
+    # Several times faster than `text.translate`, which looks up every character.
+    for character in set(FOLDABLE_CHARACTER.findall(text)):
+        text = text.replace(character, character.translate(WIDTH_TABLE))
+    return text
 
 
 def fold_characters(text: str) -> str:

@@ -5,17 +5,17 @@ from collections.abc import Mapping, Sequence
 from dataclasses import replace
 from itertools import groupby, pairwise
 
-from wherein.patent.claim_references import (
+from wherein.patent.claims.references import (
     ClaimReference,
     Connector,
     ReferenceKind,
     expand_numbers,
     find_claim_references,
 )
-from wherein.patent.findings import Span
 from wherein.patent.languages import Language
 from wherein.patent.layout import FULL_WIDTH_DIGITS
 from wherein.patent.lexicons import LEXICONS
+from wherein.patent.text.spans import Span, replace_spans
 
 NumberMap = Mapping[int, Sequence[int]]
 
@@ -53,15 +53,6 @@ def format_reference(numbers: list[int], language: Language) -> str:
 
 def map_numbers(numbers: Sequence[int], number_map: NumberMap) -> list[int]:
     return sorted({mapped for number in numbers for mapped in number_map.get(number, [number])})
-
-
-def replace_spans(text: str, replacements: list[tuple[Span, str]]) -> str:
-    pieces = []
-    index = 0
-    for span, replacement in replacements:
-        pieces += [text[index : span.start], replacement]
-        index = span.end
-    return "".join([*pieces, text[index:]])
 
 
 def list_replacements(

@@ -1,0 +1,1 @@
+"""Parses claims and the references between them, and renumbers those references."""

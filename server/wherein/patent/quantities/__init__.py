@@ -1,0 +1,1 @@
+"""Reads numbers and units in the five languages."""

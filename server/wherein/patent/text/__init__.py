@@ -1,0 +1,1 @@
+"""Operations on text in the five languages that are not specific to patents."""
