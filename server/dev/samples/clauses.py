@@ -2,7 +2,8 @@
 
 import re
 
-CLAUSE_BOUNDARY = re.compile(r"[，；：、。]|[,;:.](?!\d)")
+from wherein.patent.text.sentences import CLAUSE_BOUNDARY
+
 LEADING_CONJUNCTION = re.compile(r"^\s*(?:and\s|wherein\s|以及|其中|및\s)?")
 # In UTF-8 bytes, which weigh a CJK character like a few letters.
 MIN_CLAUSE_BYTES = 36

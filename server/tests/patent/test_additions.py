@@ -5,7 +5,7 @@ import pytest
 from wherein.patent.checks import check_draft
 from wherein.patent.citations import find_missing_figures, find_unsupplied_patent_numbers
 from wherein.patent.draft import Block, Claim, Draft, Feature, Figure, Section
-from wherein.patent.quantities.measurements import find_unsupplied_measurements
+from wherein.patent.quantities.supplied import find_unsupplied_measurements
 
 
 def build_draft(claims=("A lamp comprising a base.",), paragraph="A lamp.", quote=None):

@@ -3,6 +3,7 @@
 from collections import defaultdict
 
 from wherein.core.schema import Schema
+from wherein.patent.caching import open_cache_scope
 from wherein.patent.checks import SkippedCheck, check_draft
 from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Draft, SectionKind
@@ -59,6 +60,7 @@ class DraftAnalysis(Schema):
     paragraphs: list[ParagraphAnalysis]
 
 
+@open_cache_scope()
 def analyze_draft(draft: Draft, disclosure: str | None) -> DraftAnalysis:
     report = check_draft(draft, disclosure)
     claims = analyze_claims(draft)
@@ -76,6 +78,7 @@ def analyze_draft(draft: Draft, disclosure: str | None) -> DraftAnalysis:
     )
 
 
+@open_cache_scope()
 def analyze_claims(draft: Draft) -> list[ClaimAnalysis]:
     parsed_claims = parse_draft_claims(draft.claims, draft.language)
     paragraphs = [

@@ -1,25 +1,30 @@
 """Finds citations of patent documents and of figures."""
 
 import re
-from functools import lru_cache
 
+from wherein.patent.caching import cache_in_scope
 from wherein.patent.lexicons import CONNECTOR_WORD, FIGURE_KEYWORD, LEXICONS
 from wherein.patent.quantities.units import UNIT
 from wherein.patent.text.folding import fold_width
 from wherein.patent.text.patterns import SPACE, WORD_START
 from wherein.patent.text.spans import Span
 
-COUNTRY_CODE = r"(?:PCT/[A-Z]{2}|U\.S\.|US|EP|WO|CN|ZL|TW|KR|JP|DE|GB|FR|CA|AU)(?:-[ABU]\d?)?"
+COUNTRY_CODE = r"(?:PCT/[A-Z]{2}|U\.S\.|USP?|EP|WO|CN|ZL|TW|KR|JP|DE|GB|FR|CA|AU|RU)(?:-[ABU]\d?)?"
 DOCUMENT_KEYWORD = "|".join(lexicon.patent_keyword for lexicon in LEXICONS.values())
-PREFIX = rf"(?:(?<![A-Za-z]){COUNTRY_CODE}|(?i:{DOCUMENT_KEYWORD}))"
+# "GB 38031-2020" is a Chinese national standard, and "16 GB" a size.
+NOT_BRITISH_PATENT = r"GB ?\d{3,5}-\d{4}|(?<=\d )GB|(?<=\d)GB"
+PREFIX = rf"(?:(?<![A-Za-z])(?!{NOT_BRITISH_PATENT}){COUNTRY_CODE}|(?i:{DOCUMENT_KEYWORD}))"
 # Groups of three digits may be set apart by spaces: "EP 1 234 567".
 SERIAL_NUMBER = r"(?:RE|[DIM])?\d++(?:[/-]\d++|[, ]\d{3}(?!\d)|(?<=\d{4}) \d{6,7}(?!\d)){0,4}+"
 CHECK_DIGIT = r"(?<=\d{8})\.[\dX](?!\d)"
 KIND_CODE = r" ?[ABCUY]\d(?!\d)|[ABCUY](?![A-Za-z])| [ABCUY](?! ?[A-Za-z])"
 NUMBER = rf"(?P<number>{SERIAL_NUMBER})(?:{CHECK_DIGIT})?(?:{KIND_CODE})?[号號호]?"
 KOREAN_NUMBER_START = r"(?<![\d-])(?=[12]0-(?:\d{4}-)?\d{7}(?!\d))"
+# The keyword may follow the number: 第201810123456.7号专利.
+CHINESE_NUMBER_START = r"第(?=[\dA-Z,.]{6,16}[号號](?:发明|發明|实用新型|新型)?[专專]利)"
 PATENT_NUMBER = re.compile(
-    rf"{WORD_START}(?:(?:{PREFIX}[\s:#-]{{0,3}}+){{1,4}}|{KOREAN_NUMBER_START}){NUMBER}"
+    rf"{WORD_START}(?:(?:{PREFIX}[\s:#-]{{0,3}}+){{1,4}}"
+    rf"|{KOREAN_NUMBER_START}|{CHINESE_NUMBER_START}){NUMBER}"
 )
 NEXT_PATENT_NUMBER = re.compile(rf"(?:[,;、]|,? and|,? or){SPACE}{NUMBER}(?! ?{UNIT})")
 ANY_SERIAL_NUMBER = re.compile(SERIAL_NUMBER)
@@ -28,12 +33,21 @@ DIGIT_GROUP = re.compile(r"\d[, ]?\d{3}")
 NON_DIGITS = re.compile(r"\D+")
 YEAR_AND_ZEROS = re.compile(r"^((?:19|20)\d\d)0+")
 KOREAN_TYPE_CODE = re.compile(r"^10(?=\d{7}$)|^[12]0(?=(?:19|20)\d{9}$)")
-YEAR_RANGE = re.compile(r"(?:19|20)\d\d[-/](?:19|20)\d\d")
+YEAR_RANGE = r"(?:19|20)\d\d[-/](?:19|20)\d\d"
+ROUND_NUMBER = r"\d{3},000|\d{1,3},\d00,000"
+# "IEC Publication 60601-1-2"
+STANDARD_PART = r"\d{3,5}(?:-\d{1,2})+"
+OTHER_NUMBER = re.compile(f"{YEAR_RANGE}|{ROUND_NUMBER}|{STANDARD_PART}")
 MIN_DIGIT_COUNT = 6
 
 COUNTER = "|".join(lexicon.counters for lexicon in LEXICONS.values())
 FIGURE_NUMBER = r"(?P<number>\d{1,3}+)(?!\.?\d)(?:[A-Za-z](?![A-Za-z]))?"
-FIGURE = re.compile(rf"(?:{FIGURE_KEYWORD})\s?{FIGURE_NUMBER}")
+# 图 ends a part's name, as in 特征图104 (feature map 104), unless one of these precedes it.
+CITATION_PREFIXES = "如附见見照考阅閱合据據和与與及或至到在于於为為是由从從以将將对對中的之即"
+NAME_AND_NUMERAL = rf"(?<=[一-鿿][图圖図])(?<![{CITATION_PREFIXES}].)\d\d"
+# "A noise figure 3 dB lower", "a figure 8 coil"
+COMMON_NOUN = r"(?<=noise figure)|(?<=\ba figure)"
+FIGURE = re.compile(rf"(?:{FIGURE_KEYWORD})(?!{NAME_AND_NUMERAL}|{COMMON_NOUN})\s?{FIGURE_NUMBER}")
 NEXT_FIGURE = re.compile(
     rf" ?(?:[-~、]|,? ?(?:{CONNECTOR_WORD})|,(?= ?\d++(?:,| and| or))) ?"
     rf"(?!\d++ (?:{UNIT})|\d++ ?(?:{COUNTER})){FIGURE_NUMBER}"
@@ -47,7 +61,7 @@ def normalize_serial_number(serial_number: str) -> str:
 
 
 def is_serial_number(text: str) -> bool:
-    return len(NON_DIGITS.sub("", text)) >= MIN_DIGIT_COUNT and not YEAR_RANGE.fullmatch(text)
+    return len(NON_DIGITS.sub("", text)) >= MIN_DIGIT_COUNT and not OTHER_NUMBER.fullmatch(text)
 
 
 def find_listed_numbers(
@@ -82,8 +96,7 @@ def find_patent_numbers(text: str) -> list[Span]:
     return list(find_serial_numbers(text))
 
 
-# Callers check many blocks against one source.
-@lru_cache(maxsize=4)
+@cache_in_scope
 def collect_supplied_numbers(source: str) -> frozenset[str]:
     """Any number counts, since users often leave out the country code."""
     numbers = ANY_SERIAL_NUMBER.findall(fold_width(source))
@@ -94,11 +107,11 @@ def collect_supplied_numbers(source: str) -> frozenset[str]:
 
 def find_unsupplied_patent_numbers(text: str, source: str) -> list[Span]:
     """Return the patent citations in `text` whose serial numbers are not in `source`."""
-    return [
-        span
-        for span, serial_number in find_serial_numbers(text).items()
-        if serial_number not in collect_supplied_numbers(source)
-    ]
+    numbers = find_serial_numbers(text)
+    if not numbers:
+        return []
+    supplied_numbers = collect_supplied_numbers(source)
+    return [span for span, number in numbers.items() if number not in supplied_numbers]
 
 
 def find_figure_numbers(text: str) -> dict[Span, int]:

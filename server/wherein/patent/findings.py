@@ -2,9 +2,9 @@
 
 import hashlib
 from enum import StrEnum
-from functools import lru_cache
 
 from wherein.core.schema import Schema
+from wherein.patent.caching import cache_in_scope
 from wherein.patent.draft import Block
 from wherein.patent.text.spans import Span, TextRange, convert_to_text_range
 
@@ -81,9 +81,15 @@ class Finding(Schema):
     params: dict[str, str | int]
 
 
-@lru_cache(maxsize=16)
+# The cache keeps the time linear when one long block has many findings.
+@cache_in_scope
 def hash_block_text(text: str) -> str:
     return hashlib.sha256(text.encode()).hexdigest()
+
+
+def compute_content_id(identity: str, block_text: str) -> str:
+    """Return an ID that changes with `block_text`, which ends a dismissal or a selection."""
+    return hashlib.sha256(f"{identity}:{hash_block_text(block_text)}".encode()).hexdigest()[:16]
 
 
 def create_finding(
@@ -93,10 +99,8 @@ def create_finding(
     claim_number: int | None = None,
     **params: str | int,
 ) -> Finding:
-    # The ID covers the block's text, so a dismissal lasts until that text changes.
-    identity = f"{code}:{block.id}:{span.start}:{span.end}:{hash_block_text(block.text)}"
     return Finding(
-        id=hashlib.sha256(identity.encode()).hexdigest()[:16],
+        id=compute_content_id(f"{code}:{block.id}:{span.start}:{span.end}", block.text),
         code=code,
         severity=SEVERITY_BY_CODE[code],
         block_id=block.id,

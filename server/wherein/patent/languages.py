@@ -16,3 +16,7 @@ LANGUAGE_NAMES = {
     Language.KO: "Korean",
     Language.JA: "Japanese",
 }
+
+
+# These have no spaces between words.
+UNSPACED_LANGUAGES = {Language.ZH_HANS, Language.ZH_HANT, Language.JA}

@@ -47,6 +47,11 @@ class Prompt(Generic[ReplyT]):
     def json_schema(self) -> JsonSchema:
         return {"title": self.schema_name} | build_strict_schema(self.reply_type)
 
+    def parse_reply(self, text: str) -> ReplyT:
+        """Ignore a code fence and extra keys, which a model adds unless the schema is enforced."""
+        json_object = text[text.find("{") : text.rfind("}") + 1]
+        return self.reply_type.model_validate_json(json_object, extra="ignore")
+
     def render_instructions(self, language: Language, variables: Mapping[str, object]) -> str:
         return TEMPLATES.get_template("prompts/system.md.j2").render(
             task_template=f"{self.package}/prompts/{self.name}.md.j2",
@@ -54,11 +59,6 @@ class Prompt(Generic[ReplyT]):
             language_name=LANGUAGE_NAMES[language],
             **variables,
         )
-
-
-def extract_json_object(text: str) -> str:
-    """Drop the code fence that a provider without enforced JSON output adds."""
-    return text[text.find("{") : text.rfind("}") + 1]
 
 
 def describe_validation_error(error: ValidationError) -> list[str]:
@@ -92,7 +92,7 @@ async def generate_reply(
         request = CompletionRequest(prompt.schema_name, prompt.json_schema, messages)
         completion = await context.model.request_completion(request)
         try:
-            reply = prompt.reply_type.model_validate_json(extract_json_object(completion.text))
+            reply = prompt.parse_reply(completion.text)
         except ValidationError as error:
             problems = describe_validation_error(error)
         else:

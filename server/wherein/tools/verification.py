@@ -1,6 +1,6 @@
 """Checks that apply to a whole model reply. Each returns problems for `generate_reply`."""
 
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Collection, Iterable
 
 from pydantic import BaseModel
 
@@ -20,17 +20,20 @@ def collect_texts(value: object, excluded_fields: Collection[str] = ()) -> list[
     return []
 
 
-def find_invented_patent_numbers(reply: BaseModel, source: str) -> list[str]:
+def find_invented_patent_numbers(reply: BaseModel | list[str], source: str) -> list[str]:
     """Return one problem for each patent number that is in `reply` but not in `source`."""
-    numbers = [
-        text[span.start : span.end]
-        for text in collect_texts(reply)
-        for span in find_unsupplied_patent_numbers(text, source)
-    ]
+    text = " | ".join(collect_texts(reply))
+    numbers = [text[start:end] for start, end in find_unsupplied_patent_numbers(text, source)]
     return [
         f'"{number}" is not in the source material. Remove it and every statement about it.'
         for number in dict.fromkeys(numbers)
     ]
+
+
+def find_language_problems(texts: Iterable[str], language: Language) -> list[str]:
+    if all(is_written_in(text, language) for text in texts):
+        return []
+    return [f"The whole reply must be written in {LANGUAGE_NAMES[language]}."]
 
 
 def find_wrong_language(
@@ -40,9 +43,7 @@ def find_wrong_language(
 
     `excluded_fields` names the fields, at any depth, that keep their source's language (quotes).
     """
-    if is_written_in("\n".join(collect_texts(reply, excluded_fields)), language):
-        return []
-    return [f"The reply must be written in {LANGUAGE_NAMES[language]}."]
+    return find_language_problems(["\n".join(collect_texts(reply, excluded_fields))], language)
 
 
 def create_reply_check(

@@ -2,15 +2,15 @@
 
 import re
 from collections.abc import Iterator
-from functools import lru_cache
 from itertools import combinations, pairwise
 
 import snowballstemmer
 
 from wherein.patent.antecedents.english_exemptions import is_exempt
 from wherein.patent.antecedents.mentions import BackReference, ClaimMentions
+from wherein.patent.caching import cache_in_scope
 from wherein.patent.terms.english import MODIFIER_CLASSES, Phrase, find_claim_phrases, get_span
-from wherein.patent.terms.english_words import WORD_CACHE_SIZE, WORDS, Token, WordClass, has_suffix
+from wherein.patent.terms.english_words import WORDS, Token, WordClass, has_suffix
 from wherein.patent.terms.key_index import Units
 from wherein.patent.text.spans import Span
 
@@ -124,7 +124,7 @@ def join_lemmas(*lemmas: str) -> str:
     return "".join(lemmas)
 
 
-@lru_cache(WORD_CACHE_SIZE)
+@cache_in_scope
 def get_stem_key(word: str) -> str:
     # A stemmer holds state, so threads cannot share one.
     return f"{snowballstemmer.stemmer('english').stemWord(word)[:STEM_LENGTH]}*"

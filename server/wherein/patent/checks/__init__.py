@@ -2,6 +2,7 @@
 
 from wherein.patent.antecedents import check_antecedents
 from wherein.patent.application_parser import Application, parse_application
+from wherein.patent.caching import open_cache_scope
 from wherein.patent.checks.additions import check_additions, check_figures
 from wherein.patent.checks.claim_form import (
     check_duplicates,
@@ -39,6 +40,7 @@ __all__ = [
 ]
 
 
+@open_cache_scope()
 def check_claims(claims: list[ParsedClaim], language: Language, office: Office) -> list[Finding]:
     """Run the checks that need only the claims."""
     pending_claims = [claim for claim in claims if not claim.is_deleted]
@@ -55,6 +57,7 @@ def check_claims(claims: list[ParsedClaim], language: Language, office: Office) 
     ]
 
 
+@open_cache_scope()
 def check_draft(draft: Draft, disclosure: str | None, office: Office | None = None) -> CheckReport:
     """A `disclosure` of None skips the checks for AI additions."""
     office = office or OFFICE_BY_LANGUAGE[draft.language]
@@ -82,6 +85,7 @@ def check_draft(draft: Draft, disclosure: str | None, office: Office | None = No
     )
 
 
+@open_cache_scope()
 def check_text(text: str, language: Language, office: Office) -> TextCheckReport:
     """Check pasted claims or a whole pasted application. Spans index the parsed blocks."""
     if not is_written_in(text, language):

@@ -7,7 +7,7 @@ from functools import partial
 from wherein.patent.citations import find_missing_figures, find_unsupplied_patent_numbers
 from wherein.patent.draft import Block, Draft, Feature
 from wherein.patent.findings import Finding, FindingCode, create_finding
-from wherein.patent.quantities.measurements import find_unsupplied_measurements
+from wherein.patent.quantities.supplied import find_unsupplied_measurements
 from wherein.patent.text.folding import fold_width
 from wherein.patent.text.patterns import SPACE
 from wherein.patent.text.spans import Span

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from wherein.patent.draft import Block
 from wherein.patent.findings import Finding, FindingCode, create_finding
 from wherein.patent.languages import Language
+from wherein.patent.terms.claim_terms import get_head
 from wherein.patent.terms.key_index import Units
 from wherein.patent.terms.part_labels import PartName, find_description_labels
 from wherein.patent.text.folding import fold_width
@@ -79,7 +80,7 @@ def is_same_part(name: PartName, other: PartName) -> bool:
     """Return whether one name may shorten the other, as "pin" does "pivot pin"."""
     if name.ordinal and other.ordinal and name.ordinal != other.ordinal:
         return False
-    return name.head in other.key or other.head in name.key
+    return get_head(name.key) in other.key or get_head(other.key) in name.key
 
 
 def is_mistyped(usage: Usage, same_name_usages: list[Usage]) -> bool:

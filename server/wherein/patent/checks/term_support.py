@@ -2,16 +2,23 @@
 
 import re
 
+from wherein.patent.caching import open_cache_scope
 from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Block
 from wherein.patent.findings import Finding, FindingCode, create_finding
 from wherein.patent.languages import Language
 from wherein.patent.terms.cjk_patterns import ORDINAL
-from wherein.patent.terms.claim_terms import ClaimTerm, find_claim_terms, split_units
-from wherein.patent.terms.english_words import INHERENT_WORDS, WORDS
+from wherein.patent.terms.claim_terms import (
+    ClaimTerm,
+    find_claim_terms,
+    is_inherent_term,
+    split_units,
+)
+from wherein.patent.terms.english_words import WORDS
 from wherein.patent.terms.key_index import KeyIndex, Units
 
 
+@open_cache_scope()
 def check_term_support(
     claims: list[ParsedClaim], paragraphs: list[Block], language: Language
 ) -> list[Finding]:
@@ -42,7 +49,7 @@ def get_required_keys(key: Units) -> set[Units]:
     if isinstance(key, str):
         return {part for part in re.split(f"({ORDINAL})", key) if part}
     # A description may say "5 mm wide" for "a width".
-    if key[-1] in WORDS["inherent_properties"] or INHERENT_WORDS.issuperset(key):
+    if is_inherent_term(key):
         return set()
     words = tuple(word for word in key[:-1] if word not in WORDS["ordinals"])
     return {(*words[-1:], key[-1]), *((word,) for word in key)}

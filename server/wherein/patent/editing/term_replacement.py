@@ -1,6 +1,5 @@
 """Replaces a term throughout a draft, at the matches that the user previewed."""
 
-import hashlib
 import re
 from collections import defaultdict
 from collections.abc import Collection
@@ -8,11 +7,12 @@ from dataclasses import dataclass
 
 from wherein.core.limits import MAX_TERM_MATCH_COUNT
 from wherein.core.schema import Schema
+from wherein.patent.caching import open_cache_scope
 from wherein.patent.draft import Block, Draft
 from wherein.patent.editing.blocks import replace_draft_texts
 from wherein.patent.editing.errors import EditError, EditErrorCode
 from wherein.patent.editing.term_matching import find_substitutions
-from wherein.patent.findings import hash_block_text
+from wherein.patent.findings import compute_content_id
 from wherein.patent.text.spans import Span, replace_spans
 
 CONTEXT_LENGTH = 36
@@ -42,8 +42,7 @@ class Occurrence:
     @property
     def id(self) -> str:
         """Covers the block's text, so an outdated preview selects nothing."""
-        identity = f"{self.block.id}:{self.span.start}:{hash_block_text(self.block.text)}"
-        return hashlib.sha256(identity.encode()).hexdigest()[:16]
+        return compute_content_id(f"{self.block.id}:{self.span.start}", self.block.text)
 
 
 def list_enclosing_terms(draft: Draft, term: str) -> list[str]:
@@ -93,6 +92,7 @@ def describe_occurrence(occurrence: Occurrence) -> TermMatch:
     )
 
 
+@open_cache_scope()
 def list_term_matches(draft: Draft, term: str, replacement: str) -> list[TermMatch]:
     return [describe_occurrence(found) for found in find_occurrences(draft, term, replacement)]
 
@@ -113,6 +113,7 @@ def rename_terms_and_features(draft: Draft, term: str, replacement: str) -> Draf
     return draft.model_copy(update={"terms": terms, "features": features})
 
 
+@open_cache_scope()
 def replace_term(
     draft: Draft, term: str, replacement: str, match_ids: Collection[str] | None = None
 ) -> Draft:

@@ -1,4 +1,3 @@
-from wherein.patent.lexicons.han_numbers import HAN_NUMBERS
 from wherein.patent.lexicons.lexicon import (
     HeadingPatterns,
     Lexicon,
@@ -71,7 +70,13 @@ LEXICON = Lexicon(
         "min": "分, 分間",
         "h": "時間",
         "day": "日間",
-        "%": "パーセント, 質量%, 体積%",
+        "week": "週間",
+        "month": "か月, カ月, ヶ月, ケ月, ヵ月, 箇月",
+        "year": "年",
+        "mol": "モル",
+        "bit": "ビット",
+        "byte": "バイト",
+        "%": "パーセント, 質量%, 体積%, モル%",
         "mL": "ミリリットル",
         "L": "リットル",
         "N": "ニュートン",
@@ -86,7 +91,8 @@ LEXICON = Lexicon(
     # Before most Han characters, 分 and 回 start a word such as 分割 or 回路, also in Chinese.
     unit_homographs=r"[分回](?![間以未程後前毎経繰鐘钟貝贝])[一-鿿]"
     # 3分の1 is a fraction, and 2次 is "secondary".
-    + r"|分の\d|次(?<=[123]次)(?<!\d\d次)",
+    + r"|分の\d|次(?<=[123]次)(?<!\d\d次)"
+    # 2020年 is a date.
+    + r"|年(?<=\d{3}年)|年(?<=\d{3} 年)",
     counters=match_cjk_words("つ, 個, 本, 枚, 種, 質量部, 重量部"),
-    number_words=HAN_NUMBERS,
 )

@@ -76,4 +76,3 @@ class Lexicon:
     unit_homographs: str = NO_MATCH
     # Words that make the preceding number a count, not a claim or figure number.
     counters: str
-    number_words: dict[str, int]

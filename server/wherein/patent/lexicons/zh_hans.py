@@ -1,4 +1,3 @@
-from wherein.patent.lexicons.han_numbers import HAN_NUMBERS
 from wherein.patent.lexicons.lexicon import (
     HeadingPatterns,
     Lexicon,
@@ -82,8 +81,13 @@ LEXICON = Lexicon(
         "min": "分钟",
         "h": "小时, 个小时",
         "day": "天",
+        "week": "星期, 个星期",
+        "month": "个月",
+        "mol": "摩尔",
+        "bit": "比特",
+        "byte": "字节",
         "°": "度, 摄氏度",
-        "%": "重量%, 质量%, 体积%",
+        "%": "重量%, 质量%, 体积%, 摩尔%",
         "mL": "毫升",
         "L": "升",
         "N": "牛, 牛顿",
@@ -103,7 +107,8 @@ LEXICON = Lexicon(
         "dB": "分贝",
         "cycles": "次, 倍, 个循环",
     },
-    unit_homographs=match_cjk_words("克服, 度量, 升降, 升高, 升起, 升温, 升至, 升压, 天线, 次级"),
+    unit_homographs=match_cjk_words(
+        "克服, 度量, 升降, 升高, 升起, 升温, 升至, 升压, 升程, 天线, 次级, 次序"
+    ),
     counters=match_cjk_words("个, 种, 份, 重量份"),
-    number_words={**HAN_NUMBERS, "两": 2},
 )

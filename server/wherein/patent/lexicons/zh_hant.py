@@ -1,4 +1,3 @@
-from wherein.patent.lexicons.han_numbers import HAN_NUMBERS
 from wherein.patent.lexicons.lexicon import (
     HeadingPatterns,
     Lexicon,
@@ -66,6 +65,11 @@ LEXICON = Lexicon(
         "g": "公克",
         "min": "分鐘",
         "h": "小時, 個小時",
+        "month": "個月",
+        "mol": "莫耳",
+        "%": "莫耳%",
+        "bit": "位元",
+        "byte": "位元組",
         "L": "公升",
         "N": "牛頓",
         "Nm": "牛頓米, 牛頓公尺",
@@ -77,5 +81,4 @@ LEXICON = Lexicon(
     },
     unit_homographs=match_cjk_words("升溫, 升壓, 天線, 次級"),
     counters=match_cjk_words("個, 種, 份, 重量份"),
-    number_words={**HAN_NUMBERS, "兩": 2},
 )

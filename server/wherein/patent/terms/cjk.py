@@ -1,9 +1,9 @@
 """Finds the noun phrases of Chinese, Japanese and Korean text."""
 
 import re
-from functools import lru_cache
 from typing import NamedTuple
 
+from wherein.patent.caching import cache_in_scope
 from wherein.patent.languages import Language
 from wherein.patent.terms.cjk_patterns import compile_phrase_pattern
 from wherein.patent.terms.word_lists import WORD_LISTS
@@ -32,7 +32,7 @@ class Phrase(NamedTuple):
 
 
 # The antecedent check, the term check and the analysis read the same claims in turn.
-@lru_cache(maxsize=2)
+@cache_in_scope
 def find_claim_phrases(texts: tuple[str, ...], language: Language) -> list[list[Phrase]]:
     return [find_phrases(text, language) for text in texts]
 

@@ -1,20 +1,23 @@
-"""The terms that each claim introduces, and the paragraphs that mention them."""
+"""The terms that each claim introduces."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
-from wherein.patent.claims.parsed_claim import ParsedClaim
+from wherein.patent.draft import Block
 from wherein.patent.languages import Language
 from wherein.patent.terms import cjk, english
 from wherein.patent.terms.cjk_patterns import ORDINAL
-from wherein.patent.terms.english_words import get_lemma
+from wherein.patent.terms.english_words import INHERENT_WORDS, WORDS, get_lemma
 from wherein.patent.terms.key_index import Units
 from wherein.patent.terms.word_lists import WORD_LISTS
 from wherein.patent.text.spans import Span
 
 ENGLISH_WORD = re.compile(r"[^\W\d]\w*")
 CJK_NUMBER = re.compile(f"{ORDINAL}|[0-9]+[a-z]*")
+
+
+CJK_HEAD_LENGTH = 2
 
 
 class ClaimTerm(NamedTuple):
@@ -26,7 +29,7 @@ class ClaimTerm(NamedTuple):
     is_element: bool
 
 
-def find_claim_terms(claims: list[ParsedClaim], language: Language) -> list[list[ClaimTerm]]:
+def find_claim_terms(claims: Sequence[Block], language: Language) -> list[list[ClaimTerm]]:
     """Return the distinct terms that each claim mentions without a back-reference marker."""
     mentions = find_terms(tuple(claim.text for claim in claims), language)
     referenced_keys = {term.key for terms in mentions for term in terms if term.is_reference}
@@ -47,6 +50,18 @@ def split_units(text: str, language: Language) -> Units:
     if language is Language.EN:
         return tuple(map(get_lemma, ENGLISH_WORD.findall(text.lower())))
     return cjk.get_key(text)
+
+
+def get_head(key: Units) -> str:
+    """Return the last word of an English key, or the last two characters of another."""
+    return key[-CJK_HEAD_LENGTH:] if isinstance(key, str) else key[-1]
+
+
+def is_inherent_term(key: Units) -> bool:
+    """Whether an English term names what any element has, such as "a width" or "an outer end"."""
+    if isinstance(key, str):
+        return False
+    return key[-1] in WORDS["inherent_properties"] or INHERENT_WORDS.issuperset(key)
 
 
 def find_terms(texts: tuple[str, ...], language: Language) -> list[list[ClaimTerm]]:

@@ -2,9 +2,10 @@
 
 from dataclasses import dataclass
 from enum import Enum, auto
-from functools import cached_property, lru_cache
+from functools import cached_property
 from itertools import pairwise
 
+from wherein.patent.caching import cache_in_scope
 from wherein.patent.terms.english_words import WORDS, Token, WordClass, tokenize_text
 from wherein.patent.text.spans import Span
 
@@ -73,7 +74,7 @@ class Phrase:
 
 
 # The antecedent check, the term check and the analysis read the same claims in turn.
-@lru_cache(maxsize=2)
+@cache_in_scope
 def find_claim_phrases(texts: tuple[str, ...]) -> list[list[Phrase]]:
     return [find_phrases(text) for text in texts]
 

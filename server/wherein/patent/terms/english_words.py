@@ -2,9 +2,9 @@
 
 import re
 from enum import Enum, auto
-from functools import lru_cache
 from typing import NamedTuple
 
+from wherein.patent.caching import cache_in_scope
 from wherein.patent.languages import Language
 from wherein.patent.terms.word_lists import WORD_LISTS, WORD_PATTERNS
 
@@ -24,7 +24,6 @@ CONCRETE_NOUNS = WORDS["gerund_nouns"] | WORDS["nouns"]
 SINGULAR_BY_PLURAL = {
     plural: singular for singular, plural in (p.split(":") for p in WORDS["irregular_plurals"])
 }
-WORD_CACHE_SIZE = 20_000
 
 WORD = r"[^\W_]+(?:(?:-\n|[-‐‑/'’])[^\W_]+)*"
 QUANTIFIER = rf"{PATTERNS['quantifiers']}(?![\w-])"
@@ -59,7 +58,7 @@ class Token(NamedTuple):
     end: int
 
 
-@lru_cache(WORD_CACHE_SIZE)
+@cache_in_scope
 def get_lemma(word: str) -> str:
     """Return the singular of the lowercase `word`, without hyphens."""
     word = IGNORED_IN_LEMMA.sub("", word) or word
@@ -70,7 +69,7 @@ def get_lemma(word: str) -> str:
     return word[:-3] + "y" if word.endswith("ies") else PLURAL_ENDING.sub("", word)
 
 
-@lru_cache(WORD_CACHE_SIZE)
+@cache_in_scope
 def classify_word(word: str) -> WordClass:
     if re.fullmatch(QUANTIFIER, word):
         return WordClass.QUANTIFIER

@@ -2,9 +2,10 @@
 
 import re
 from collections.abc import Iterator
-from functools import cache, lru_cache
+from functools import cache
 from typing import NamedTuple
 
+from wherein.patent.caching import cache_in_scope
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
 from wherein.patent.quantities.units import UNIT
@@ -18,7 +19,6 @@ from wherein.patent.text.spans import Span
 
 MAX_ENGLISH_NAME_LENGTH = 60
 MAX_CJK_NAME_LENGTH = 20
-CJK_HEAD_LENGTH = 2
 YEAR = r"(?:19[5-9]|20[1-3])[0-9]"
 NUMERAL = re.compile(rf"(?!{YEAR})[1-9][0-9]{{0,3}}+[a-fA-F]?+['′]?+")
 THOUSANDS_GROUP = "(?<![0-9]{3}),[0-9]{3}"
@@ -39,7 +39,6 @@ CJK_NAME_PREFIX = re.compile(f"(?s).*(?:{PUNCTUATION}|{PARTICLE}|{EARLIER_NUMERA
 class PartName(NamedTuple):
     span: Span
     key: Units
-    head: str  # The last word, or the last two characters.
     ordinal: str | None
     is_indefinite: bool
 
@@ -50,7 +49,7 @@ class PartLabel(NamedTuple):
 
 
 # The numeral check and the analysis read the same paragraphs in turn.
-@lru_cache(maxsize=2)
+@cache_in_scope
 def find_description_labels(texts: tuple[str, ...], language: Language) -> list[list[PartLabel]]:
     return [list(find_part_labels(text, language)) for text in texts]
 
@@ -98,7 +97,6 @@ def find_english_name(text: str, numeral_index: int) -> PartName | None:
     return PartName(
         span=Span(context_start + start, context_start + len(context)),
         key=key,
-        head=key[-1],
         ordinal=key[0] if key[0] in WORDS["ordinals"] else None,
         is_indefinite=word.lower() in ("a", "an", "another"),
     )
@@ -121,7 +119,7 @@ def find_cjk_name(text: str, numeral_index: int, language: Language) -> PartName
 
 
 # A description repeats each name many times.
-@lru_cache(maxsize=2_000)
+@cache_in_scope
 def parse_cjk_name(context: str, language: Language) -> PartName | None:
     """Return the name with which `context` ends, if any."""
     phrases = cjk.find_phrases(context, language)
@@ -134,7 +132,6 @@ def parse_cjk_name(context: str, language: Language) -> PartName | None:
     return PartName(
         span=phrases[-1].term_span,
         key=key,
-        head=key[-CJK_HEAD_LENGTH:],
         ordinal=ordinal[0] if ordinal else None,
         is_indefinite=False,
     )

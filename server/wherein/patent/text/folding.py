@@ -1,8 +1,9 @@
-"""Folds width and case, so that one pattern matches every spelling."""
+"""Folds width, case and whitespace, so that one pattern matches every spelling."""
 
 import re
 from bisect import bisect_right
 
+from wherein.patent.languages import UNSPACED_LANGUAGES, Language
 from wherein.patent.text.spans import Span
 
 # Soft hyphen, zero-width space, word joiner and byte order mark.
@@ -31,6 +32,12 @@ def fold_characters(text: str) -> str:
     """Return `text` half-width and lowercase, with every index preserved."""
     # The lowercase of İ is two code points.
     return fold_width(text).replace("İ", "I").lower()
+
+
+def collapse_whitespace(text: str, language: Language) -> str:
+    """Return `text` on one line. In Chinese and Japanese, a line break leaves no space."""
+    line_separator = "" if language in UNSPACED_LANGUAGES else " "
+    return re.sub(r"\s+", lambda run: line_separator if "\n" in run[0] else " ", text)
 
 
 class FoldedText:

@@ -1,6 +1,4 @@
-from wherein.patent.languages import Language
-
-CHARACTER_COUNTED_LANGUAGES = {Language.ZH_HANS, Language.ZH_HANT, Language.JA}
+from wherein.patent.languages import UNSPACED_LANGUAGES, Language
 
 
 def count_characters(text: str) -> int:
@@ -10,6 +8,6 @@ def count_characters(text: str) -> int:
 
 def count_words(text: str, language: Language) -> int:
     """Count words, or characters in Chinese and Japanese, which have no spaces between words."""
-    if language in CHARACTER_COUNTED_LANGUAGES:
+    if language in UNSPACED_LANGUAGES:
         return count_characters(text)
     return len(text.split())

@@ -24,6 +24,7 @@ MAX_TOKEN_LENGTH = 10
 NEXT_WORD = re.compile(r"\s*+(?:(?P<capitalized>[A-Z][a-z ])|[^\W\d])")
 
 
+CLAUSE_BOUNDARY = re.compile(r"[，；：、。]|[,;:.](?!\d)")
 OPENING = re.compile(r"[^,:;.，：；、。\n]{0,80}(?!(?<=[A-Za-z])[A-Za-z])")
 
 
@@ -51,3 +52,9 @@ def find_opening_span(text: str) -> Span:
     """Return the first phrase of `text`, which marks a finding about a whole block."""
     match = OPENING.match(text)
     return Span(0, match.end() if match else 0)
+
+
+def split_clauses(text: str) -> list[str]:
+    """Split `text` at punctuation and line breaks."""
+    clauses = (clause for line in text.splitlines() for clause in CLAUSE_BOUNDARY.split(line))
+    return [clause.strip() for clause in clauses if clause.strip()]

@@ -3,10 +3,10 @@
 import re
 from bisect import bisect_left
 from collections.abc import Iterable
-from functools import lru_cache
 from typing import NamedTuple
 
 from wherein.core.schema import Schema
+from wherein.patent.caching import cache_in_scope
 
 # The characters that take two UTF-16 code units.
 ASTRAL_CHARACTER = re.compile("[\U00010000-\U0010ffff]")
@@ -26,8 +26,8 @@ class TextRange(Schema):
     end: int
 
 
-# This cache and the next keep the time linear when one long block has many findings.
-@lru_cache(maxsize=16)
+# The cache keeps the time linear when one long block has many findings.
+@cache_in_scope
 def find_astral_indexes(text: str) -> list[int]:
     return [match.start() for match in ASTRAL_CHARACTER.finditer(text)]
 

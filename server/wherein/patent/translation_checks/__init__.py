@@ -1,7 +1,6 @@
 """Verifies that a translation preserves what decides a patent's scope."""
 
-from functools import lru_cache
-
+from wherein.patent.caching import open_cache_scope
 from wherein.patent.translation import Segment, Translation
 from wherein.patent.translation_checks.coverage import check_length, check_script, find_untranslated
 from wherein.patent.translation_checks.findings import SegmentFinding, SegmentFindingCode
@@ -15,13 +14,9 @@ __all__ = ["SegmentFinding", "SegmentFindingCode", "check_translation"]
 # A segment with more findings needs a new translation, not a longer list.
 MAX_FINDINGS_PER_SEGMENT = 8
 
-# Every save checks the whole document. With these caches, only the edited segments cost time.
-create_term_checker = lru_cache(maxsize=32)(TermChecker)
 
-
-@lru_cache(maxsize=8192)
-def check_segment(segment_json: str, term_checker: TermChecker) -> list[SegmentFinding]:
-    segment, direction = Segment.model_validate_json(segment_json), term_checker.direction
+def check_segment(segment: Segment, term_checker: TermChecker) -> list[SegmentFinding]:
+    direction = term_checker.direction
     if finding := find_untranslated(segment, direction):
         return [finding]
     references = find_segment_references(segment, direction)
@@ -37,12 +32,12 @@ def check_segment(segment_json: str, term_checker: TermChecker) -> list[SegmentF
     return findings[:MAX_FINDINGS_PER_SEGMENT]
 
 
+@open_cache_scope()
 def check_translation(translation: Translation) -> list[SegmentFinding]:
     """Return the findings in the order of the segments."""
-    term_pairs = tuple((entry.source_term, entry.target_term) for entry in translation.glossary)
-    term_checker = create_term_checker(term_pairs, translation.direction)
+    term_checker = TermChecker(translation.glossary, translation.direction)
     return [
         finding
         for segment in translation.segments
-        for finding in check_segment(segment.model_dump_json(), term_checker)
+        for finding in check_segment(segment, term_checker)
     ]

@@ -4,8 +4,18 @@ import re
 from collections.abc import Iterator
 from functools import cache
 
+from wherein.patent.headings import compile_heading
 from wherein.patent.languages import Language
-from wherein.patent.text.scripts import CHARACTER_SETS, HAN, HANGUL, KANA, is_written_in
+from wherein.patent.text.length import count_characters
+from wherein.patent.text.scripts import (
+    CHARACTER_SETS,
+    HAN,
+    HANGUL,
+    KANA,
+    is_written_in,
+    list_han_languages,
+    mask_quotations,
+)
 from wherein.patent.text.spans import Span
 from wherein.patent.translation import Direction, Segment
 from wherein.patent.translation_checks.findings import (
@@ -16,11 +26,11 @@ from wherein.patent.translation_checks.findings import (
 from wherein.patent.translation_checks.vocabulary import VOCABULARIES
 
 CJK_RUN = re.compile(f"(?:{HAN.pattern}|{KANA.pattern}|{HANGUL.pattern})++")
-# A translation may give a name or a term in its original script in brackets or quotation marks.
-QUOTATION = re.compile(r'[(（「『“"《][^()（）「」『』“”"《》]*+[)）」』”"》]')
 # Literature is cited in its own language: "Smith et al., J. Mech. 12, 345 (2019)".
 CITATION = re.compile(r"\bet al\b|\b(?:[Vv]ol|pp)\.|\((?:19|20)\d\d\)|https?://")
-LOWERCASE_WORD = re.compile(r"\b[a-z]{3,}\b(?!\s?[(=])")
+LOWERCASE_WORD = re.compile(r"\b[a-z]{3,}\b(?!\s?[(=]|\.\w)")
+# The share of a formula's characters that lowercase words may take.
+MAX_WORD_SHARE = 0.35
 # One rare character, as in the name of a chemical, is no evidence of the wrong script.
 MIN_FOREIGN_CHARACTER_COUNT = 2
 # In English letters. Shorter texts vary too much for a comparison of lengths.
@@ -31,12 +41,8 @@ MIN_LENGTH_RATIO = 0.55
 def measure_content(text: str, language: Language) -> float:
     """Return the approximate number of letters that `text` would have in English."""
     cjk_count = sum(map(len, CJK_RUN.findall(text)))
-    other_count = sum(map(len, text.split())) - cjk_count
+    other_count = count_characters(text) - cjk_count
     return other_count + cjk_count * VOCABULARIES[language].character_weight
-
-
-def is_encodable(text: str, language: Language) -> bool:
-    return b"?" not in text.encode(CHARACTER_SETS[language], errors="replace")
 
 
 @cache
@@ -47,8 +53,7 @@ def is_foreign_character(character: str, language: Language) -> bool:
         return language is not Language.JA
     if language not in CHARACTER_SETS:
         return True
-    is_common = any(is_encodable(character, other) for other in CHARACTER_SETS)
-    return is_common and not is_encodable(character, language)
+    return language not in list_han_languages(character, may_be_japanese=True)
 
 
 def find_foreign_characters(text: str, language: Language) -> str:
@@ -57,17 +62,25 @@ def find_foreign_characters(text: str, language: Language) -> str:
     return "".join(item for item in characters if is_foreign_character(item, language))
 
 
+def is_formula(text: str) -> bool:
+    """Whether `text` is an equation, spectral data or source code, and not prose around one."""
+    word_length = sum(map(len, LOWERCASE_WORD.findall(text)))
+    return ("=" in text or "{" in text) and word_length < MAX_WORD_SHARE * count_characters(text)
+
+
 def may_stay_untranslated(segment: Segment, direction: Direction) -> bool:
     """Whether the source is a citation, a formula or a passage in a third language."""
     text = segment.source_text
     if not is_written_in(text, direction.source):
         return True
-    is_formula = "=" in text and not LOWERCASE_WORD.search(text)
-    return direction.source is Language.EN and (is_formula or bool(CITATION.search(text)))
+    return direction.source is Language.EN and (is_formula(text) or bool(CITATION.search(text)))
 
 
 def is_in_language(text: str, language: Language) -> bool:
-    if is_written_in(text, language) or is_written_in(QUOTATION.sub(" ", text), language):
+    # One English word in capitals, such as CLAIMS, would pass as an acronym in any language.
+    if compile_heading(Language.EN).fullmatch(text):
+        return language is Language.EN
+    if is_written_in(text, language):
         return True
     # A Japanese list of parts can have no kana at all.
     is_han_list = bool(HAN.search(text)) and "。" not in text
@@ -84,7 +97,8 @@ def find_untranslated(segment: Segment, direction: Direction) -> SegmentFinding 
 
 def check_script(segment: Segment, direction: Direction) -> Iterator[SegmentFinding]:
     """Find leftover source words, such as simplified characters in a traditional text."""
-    text = QUOTATION.sub(lambda match: " " * len(match[0]), segment.text)
+    # A translation may give a name or a term in its original script in brackets.
+    text = mask_quotations(segment.text)
     foreign = find_foreign_characters(text, direction.target)
     if len(foreign) >= MIN_FOREIGN_CHARACTER_COUNT and (match := re.search(f"[{foreign}]+", text)):
         code = SegmentFindingCode.WRONG_SCRIPT

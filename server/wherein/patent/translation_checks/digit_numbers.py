@@ -8,18 +8,12 @@ from functools import cache
 
 from wherein.patent.languages import Language
 from wherein.patent.lexicons import LEXICONS
+from wherein.patent.quantities.number_words import ERA_OFFSETS, MULTIPLIERS, combine_values
 from wherein.patent.text.patterns import NO_MATCH, match_cjk_words
 from wherein.patent.text.spans import Span
-from wherein.patent.translation_checks.number_mentions import (
-    MULTIPLIERS,
-    Notation,
-    NumberMention,
-    combine_values,
-)
+from wherein.patent.translation_checks.number_mentions import Notation, NumberMention
 from wherein.patent.translation_checks.vocabulary import VOCABULARIES
 
-# The year before the first year of each Japanese and Taiwanese era.
-ERA_OFFSETS = {"昭和": 1925, "平成": 1988, "令和": 2018, "民國": 1911}
 MULTIPLIER = f"(?:{'|'.join(MULTIPLIERS)})"
 # Text from a PDF may have a stray space before a decimal point: "0 .5".
 DIGITS = r"(?:(?<![^\s(])\.)?[0-9]{1,30}+(?:(?: ?\.|,| (?=000))[0-9]{1,30}+){0,30}+"

@@ -1,8 +1,7 @@
-import hashlib
 from enum import StrEnum
 
 from wherein.core.schema import Schema
-from wherein.patent.findings import FindingSeverity, hash_block_text
+from wherein.patent.findings import FindingSeverity, compute_content_id
 from wherein.patent.text.spans import Span, TextRange, convert_to_text_range
 from wherein.patent.translation import Segment
 
@@ -56,10 +55,8 @@ def create_segment_finding(
     span: Span | None = None,
     expected_term: str | None = None,
 ) -> SegmentFinding:
-    # The ID covers the translated text, so a dismissal lasts until that text changes.
-    identity = f"{code}:{segment.id}:{source_span}:{span}:{hash_block_text(segment.text)}"
     return SegmentFinding(
-        id=hashlib.sha256(identity.encode()).hexdigest()[:16],
+        id=compute_content_id(f"{code}:{segment.id}:{source_span}:{span}", segment.text),
         code=code,
         severity=FindingSeverity.WARNING if code in WARNING_CODES else FindingSeverity.ERROR,
         block_id=segment.id,

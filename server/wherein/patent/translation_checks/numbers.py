@@ -1,12 +1,14 @@
 """Compares the numbers, reference numerals and units of a segment's two texts."""
 
 import re
+import unicodedata
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import zip_longest
 
 from wherein.patent.claims.references import ClaimReference
 from wherein.patent.languages import Language
 from wherein.patent.quantities.measurements import Measurement, find_measurements
+from wherein.patent.quantities.units import UNITS
 from wherein.patent.text.folding import fold_width
 from wherein.patent.text.spans import Span
 from wherein.patent.translation import Direction, Segment
@@ -74,12 +76,18 @@ def check_numbers(
 
 
 def index_measurements(text: str) -> dict[tuple[str, ...], list[Measurement]]:
-    """Group measurements by their digits and dimension, so that 5 mm and 5 cm share a key."""
+    """Group the measurements that a translation must not exchange.
+
+    Their digits are equal, and so is their dimension (5 mm, 5 centimeters) unless both units are
+    symbols (5 mg, 5 mL). A unit's name may have several dimensions: 3度 is also "3 times".
+    """
     groups: dict[tuple[str, ...], list[Measurement]] = {}
     for measurement in find_measurements(text):
         digits = DIGIT_RUN.findall(fold_width(text[slice(*measurement.span)]))
         dimensions = {quantity.dimension for quantity in measurement.quantities}
         groups.setdefault((*digits, *dimensions), []).append(measurement)
+        if unicodedata.normalize("NFKC", measurement.unit_spelling) in UNITS:
+            groups.setdefault((*digits, "symbol"), []).append(measurement)
     return groups
 
 
@@ -87,10 +95,11 @@ def check_units(segment: Segment) -> Iterator[SegmentFinding]:
     source_groups = index_measurements(segment.source_text)
     if not source_groups:
         return
+    changed_spans = {}
     for key, measurements in index_measurements(segment.text).items():
         originals = source_groups.get(key, [])
         expected_quantities = {original.quantities for original in originals}
         if originals and expected_quantities.isdisjoint(item.quantities for item in measurements):
-            yield create_segment_finding(
-                SegmentFindingCode.CHANGED_NUMBER, segment, originals[0].span, measurements[0].span
-            )
+            changed_spans[measurements[0].span] = originals[0].span
+    for span, source_span in changed_spans.items():
+        yield create_segment_finding(SegmentFindingCode.CHANGED_NUMBER, segment, source_span, span)

@@ -5,43 +5,35 @@ from collections.abc import Iterator
 from functools import cache
 
 from wherein.patent.languages import Language
-from wherein.patent.lexicons import LEXICONS
+from wherein.patent.quantities.number_words import (
+    ENGLISH_VALUES,
+    HAN_VALUES,
+    combine_values,
+    convert_han_digits,
+    convert_han_number,
+)
 from wherein.patent.text.patterns import match_cjk_words, match_words, split_word_list
 from wherein.patent.text.spans import Span
-from wherein.patent.translation_checks.number_mentions import (
-    MULTIPLIERS,
-    Notation,
-    NumberMention,
-    combine_values,
-)
+from wherein.patent.translation_checks.number_mentions import Notation, NumberMention
 from wherein.patent.translation_checks.vocabulary import VOCABULARIES
 
 ORDINAL_WORDS = """first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
     thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth"""
 ORDINALS = {word: value for value, word in enumerate(ORDINAL_WORDS.split(), start=1)}
-ENGLISH_VALUES = {
-    **LEXICONS[Language.EN].number_words,
-    **ORDINALS,
-    **{word: value for word, value in MULTIPLIERS.items() if word.isascii()},
-}
-ENGLISH_WORD = re.compile(match_words(", ".join(ENGLISH_VALUES)), re.IGNORECASE | re.ASCII)
+VALUES_BY_WORD = ENGLISH_VALUES | ORDINALS
+ENGLISH_WORD = re.compile(match_words(", ".join(VALUES_BY_WORD)), re.IGNORECASE | re.ASCII)
 ENGLISH_NUMBER = re.compile(
     rf"{ENGLISH_WORD.pattern}(?:(?:(?<=hundred) and)?[ -]{ENGLISH_WORD.pattern}){{0,8}}",
     ENGLISH_WORD.flags,
 )
 
-HAN_VALUES = {
-    **{digit: value for value, digit in enumerate("〇一二三四五六七八九")},
-    **{"零": 0, "两": 2, "兩": 2},
-    **{character: MULTIPLIERS[character] for character in "十百千万萬亿億"},
-}
 HAN_DIGITS = f"[{''.join(HAN_VALUES)}]{{1,16}}"
 
 
 def find_english_numbers(text: str) -> Iterator[NumberMention]:
     for match in ENGLISH_NUMBER.finditer(text):
         words = ENGLISH_WORD.findall(match[0].lower())
-        values = [ENGLISH_VALUES[word] for word in words]
+        values = [VALUES_BY_WORD[word] for word in words]
         notation = Notation.ORDINAL if words[-1] in ORDINALS else Notation.COUNT
         # "Twenty-one" is one number, but "one-third" and "two first arms" have two.
         readings = [{combine_values(values)}, set(map(str, values))]
@@ -57,10 +49,6 @@ def compile_han_number(language: Language) -> re.Pattern[str]:
     )
 
 
-def convert_han_digits(digits: str) -> str:
-    return "".join(str(HAN_VALUES[digit]) for digit in digits)
-
-
 def find_han_numbers(text: str, language: Language) -> Iterator[NumberMention]:
     for match in compile_han_number(language).finditer(text):
         value = combine_values(HAN_VALUES[digit] for digit in match["integer"])
@@ -71,7 +59,7 @@ def find_han_numbers(text: str, language: Language) -> Iterator[NumberMention]:
             {convert_han_digits(digit) for digit in match["integer"]},
         ]
         if match["fraction"]:
-            readings.append({f"{value}.{convert_han_digits(match['fraction'])}"})
+            readings.append({convert_han_number(match)})
         if match["ordinal"]:
             notation = Notation.ORDINAL
         else:
@@ -105,7 +93,7 @@ def find_implied_numbers(text: str, language: Language) -> Iterator[NumberMentio
     for match in compile_implied_number(language).finditer(text):
         # A native Korean numeral is certainly a number only before a counter: 세 개.
         notation = Notation.COUNT if match.lastgroup == "counter" else Notation.IMPLIED
-        value = list_implied_values(language)[match["word"].lower()]
+        value = list_implied_values(language)[" ".join(match["word"].lower().split())]
         yield NumberMention(Span(*match.span()), notation, [{value}])
 
 

@@ -6,7 +6,7 @@ from collections.abc import Iterator, Sequence
 from wherein.patent.languages import Language
 from wherein.patent.text.folding import fold_width
 from wherein.patent.text.spans import Span
-from wherein.patent.translation import Direction, Segment
+from wherein.patent.translation import Direction, GlossaryEntry, Segment
 from wherein.patent.translation_checks.findings import (
     SegmentFinding,
     SegmentFindingCode,
@@ -50,9 +50,9 @@ def collect_numerals(text: str, mentions: Mentions) -> dict[str, dict[str, Span]
 class TermChecker:
     """Compiles a glossary once for all the segments of a translation."""
 
-    def __init__(self, term_pairs: Sequence[tuple[str, str]], direction: Direction) -> None:
+    def __init__(self, glossary: Sequence[GlossaryEntry], direction: Direction) -> None:
         self.direction = direction
-        self.target_terms = dict(term_pairs)
+        self.target_terms = {entry.source_term: entry.target_term for entry in glossary}
         self.regional_terms = VOCABULARIES[direction.target].regional_terms
         self.source_index = TermIndex(self.target_terms, direction.source)
         self.target_index = TermIndex(self.target_terms.values(), direction.target)

@@ -3,22 +3,25 @@
 import re
 from collections.abc import Iterable
 
+from wherein.patent.claims.parser import PARAGRAPH_LABEL
 from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS
+from wherein.tools.reply_fields import remove_emphasis
 
-EMPHASIS = re.compile(r"(?<![A-Za-z0-9])(\*\*|`)(\S(?:.*?\S)??)\1")
-LIST_MARKER = re.compile(r"^[*•-] +")
-PARAGRAPH_LABEL = re.compile(r"^[\[【［]\d{4}[\]】］]\s*")
+BULLET = re.compile(r"^[*•-] +")
 CLAIM_WORD = "(?:claim|权利要求|請求項|청구항)"
+# "1)" starts a list of steps, and is no label, if "2)" follows.
+LABEL_PARENTHESIS = r"\)(?![\s\S]*\s2\))"
 CLAIM_LABEL = re.compile(
-    rf"^(?:[\[【]{CLAIM_WORD} ?\d+[\]】]|(?:{CLAIM_WORD} ?)?\d+ ?[.．、:：)](?!\d))\s*",
+    rf"^(?:[\[【]{CLAIM_WORD} ?\d+[\]】]"
+    rf"|(?:{CLAIM_WORD} ?)?\d+ ?(?:[.．、:：]|{LABEL_PARENTHESIS})(?!\d))\s*",
     re.IGNORECASE,
 )
 BLANK_LINE = re.compile(r"\n\s*\n")
 
 
 def normalize_lines(text: str) -> list[str]:
-    lines = (LIST_MARKER.sub("", line.strip()) for line in EMPHASIS.sub(r"\2", text).splitlines())
+    lines = (BULLET.sub("", line.strip()) for line in remove_emphasis(text).splitlines())
     return [line for line in lines if line]
 
 
@@ -39,5 +42,7 @@ def normalize_paragraphs(texts: Iterable[str], language: Language) -> list[str]:
     paragraphs = []
     for text in BLANK_LINE.split("\n\n".join(texts)):
         lines = [line for line in normalize_lines(text) if not is_heading(line, language)]
-        paragraphs.append("\n".join(PARAGRAPH_LABEL.sub("", line) for line in lines).strip())
+        paragraphs.append(
+            "\n".join(PARAGRAPH_LABEL.sub("", line).lstrip() for line in lines).strip()
+        )
     return list(dict.fromkeys(filter(None, paragraphs)))

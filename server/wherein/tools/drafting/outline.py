@@ -1,5 +1,6 @@
 """Step 1: reads the disclosure into the terms, features and topics that later steps share."""
 
+import asyncio
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import partial
@@ -7,9 +8,9 @@ from typing import cast
 
 from wherein.integrations.language_model import InputImage
 from wherein.patent.draft import Feature, Term
-from wherein.patent.languages import LANGUAGE_NAMES, Language
+from wherein.patent.languages import Language
 from wherein.patent.text.folding import fold_width
-from wherein.patent.text.scripts import is_written_in
+from wherein.patent.text.quotes import QuoteIndex
 from wherein.tools.concurrency import run_stage
 from wherein.tools.context import Stage, ToolContext
 from wherein.tools.drafting.disclosure import build_disclosure
@@ -19,6 +20,7 @@ from wherein.tools.drafting.schemas import DraftingInput
 from wherein.tools.drafting.topics import Topic, write_topics
 from wherein.tools.generation import generate_reply
 from wherein.tools.source_material import list_drawings
+from wherein.tools.verification import find_language_problems
 
 MIN_CLAIM_COUNT_FOR_TWO_SUBJECTS = 6
 
@@ -26,6 +28,7 @@ MIN_CLAIM_COUNT_FOR_TWO_SUBJECTS = 6
 @dataclass(frozen=True)
 class Outline:
     disclosure: str
+    disclosure_index: QuoteIndex
     direction: str | None
     title: str
     problem: str
@@ -55,11 +58,9 @@ class Outline:
 
 
 def find_outline_problems(reply: OutlineReply, language: Language, image_count: int) -> list[str]:
-    problems = []
     names = [*reply.subjects, *(term.name for term in reply.terms)]
     texts = [reply.title, " ".join([reply.inventive_concept, *names])]
-    if not all(is_written_in(text, language) for text in texts):
-        problems.append(f"Every field must be in {LANGUAGE_NAMES[language]}.")
+    problems = find_language_problems(texts, language)
     if len(reply.figures) < image_count:
         problems.append(f"figures must have {image_count} entries, one for each image.")
     return problems
@@ -71,9 +72,11 @@ def build_terms(replies: Sequence[TermReply]) -> list[Term]:
     for reply in replies:
         name = normalize_phrase(reply.name)
         numeral = fold_width(reply.numeral or "").strip("() ")
-        is_free = numeral and all(term.numeral != numeral for term in terms.values())
+        is_unused = numeral and all(term.numeral != numeral for term in terms.values())
         if name:
-            terms.setdefault(name.casefold(), Term(name=name, numeral=numeral if is_free else None))
+            terms.setdefault(
+                name.casefold(), Term(name=name, numeral=numeral if is_unused else None)
+            )
     return list(terms.values())
 
 
@@ -95,6 +98,7 @@ async def request_outline(
 
 async def write_outline(tool_input: DraftingInput, context: ToolContext) -> Outline:
     disclosure = build_disclosure(tool_input, context.sources)
+    disclosure_index = await asyncio.to_thread(QuoteIndex, [disclosure])
     images = list_drawings(context)
     subject_limit = 2 if tool_input.claim_count >= MIN_CLAIM_COUNT_FOR_TWO_SUBJECTS else 1
     data = {
@@ -107,11 +111,15 @@ async def write_outline(tool_input: DraftingInput, context: ToolContext) -> Outl
     results = await run_stage(
         context,
         Stage.READING,
-        [request_outline(context, data, subject_limit), write_topics(context, data, disclosure)],
+        [
+            request_outline(context, data, subject_limit),
+            write_topics(context, data, disclosure, disclosure_index),
+        ],
     )
     reply, topics = cast(tuple[OutlineReply, list[Topic]], results)
     return Outline(
         disclosure=disclosure,
+        disclosure_index=disclosure_index,
         direction=tool_input.direction,
         title=normalize_phrase(reply.title).rstrip(".。"),
         problem=reply.problem,

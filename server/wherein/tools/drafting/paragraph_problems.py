@@ -4,13 +4,13 @@ from collections.abc import Sequence
 
 from wherein.patent.checks.limits import check_abstract_length
 from wherein.patent.checks.term_support import check_term_support
-from wherein.patent.citations import find_missing_figures, find_unsupplied_patent_numbers
+from wherein.patent.citations import find_missing_figures
 from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Block
-from wherein.patent.languages import LANGUAGE_NAMES, Language
+from wherein.patent.languages import Language
 from wherein.patent.offices import OFFICE_BY_LANGUAGE
-from wherein.patent.text.scripts import is_written_in
 from wherein.tools.drafting.outline import Outline
+from wherein.tools.verification import find_invented_patent_numbers, find_language_problems
 
 # A shorter paragraph may be only a list of foreign technical terms.
 MIN_LANGUAGE_SAMPLE_LENGTH = 150
@@ -20,19 +20,16 @@ def find_fatal_problems(paragraphs: list[str], language: Language) -> list[str]:
     if not paragraphs:
         return ["The text is empty."]
     long_paragraphs = [text for text in paragraphs if len(text) >= MIN_LANGUAGE_SAMPLE_LENGTH]
-    if not all(is_written_in(text, language) for text in ["\n".join(paragraphs), *long_paragraphs]):
-        return [f"Every paragraph must be in {LANGUAGE_NAMES[language]}."]
-    return []
+    return find_language_problems(["\n".join(paragraphs), *long_paragraphs], language)
 
 
 def find_citation_problems(paragraphs: list[str], outline: Outline) -> list[str]:
-    text = "\n".join(paragraphs)
-    documents = find_unsupplied_patent_numbers(text, outline.disclosure)
-    figures = find_missing_figures(text, len(outline.images))
-    return [
+    figure_problems = [
         f'"{text[start:end]}" was not supplied. Remove the citation and whatever relies on it.'
-        for start, end in [*documents, *figures]
+        for text in paragraphs
+        for start, end in find_missing_figures(text, len(outline.images))
     ]
+    return find_invented_patent_numbers(paragraphs, outline.disclosure) + figure_problems
 
 
 def find_support_problems(

@@ -1,5 +1,6 @@
 """Drafts a patent application: the outline, then the claims, then all other text concurrently."""
 
+import asyncio
 from collections.abc import Sequence
 from itertools import count
 
@@ -9,8 +10,8 @@ from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS
 from wherein.tools.concurrency import run_stage
 from wherein.tools.context import Progress, Stage, ToolContext
+from wherein.tools.drafting.claim_sources import link_features
 from wherein.tools.drafting.claims import write_claims
-from wherein.tools.drafting.features import link_features
 from wherein.tools.drafting.figures import build_drawing_paragraphs, list_figures
 from wherein.tools.drafting.outline import write_outline
 from wherein.tools.drafting.parts import Part, plan_parts
@@ -45,7 +46,7 @@ async def run_drafting(tool_input: DraftingInput, context: ToolContext) -> Draft
     outline = await write_outline(tool_input, context)
 
     claim_replies = await write_claims(context, outline, tool_input.claim_count)
-    claims, features = link_features(claim_replies, outline.features, outline.disclosure, language)
+    claims, features = await asyncio.to_thread(link_features, claim_replies, outline, language)
 
     writer = DraftWriter(context, outline, parse_draft_claims(claims, language), features)
     parts = plan_parts(outline, claims, language)

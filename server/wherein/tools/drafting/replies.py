@@ -1,20 +1,22 @@
 """The drafting prompts and the structure of their replies."""
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from wherein.core.schema import InputSchema
 from wherein.tools.generation import Prompt
-from wherein.tools.reply_fields import Prose, ProseList
+from wherein.tools.reply_fields import OptionalText, Prose, ProseList
 
 
 class TermReply(InputSchema):
+    model_config = ConfigDict(coerce_numbers_to_str=True)
+
     name: str
-    numeral: str | None = Field(coerce_numbers_to_str=True)
+    numeral: OptionalText = None
 
 
 class FeatureReply(InputSchema):
     name: str
-    quote: str | None
+    quote: OptionalText = None
 
 
 class TopicReply(InputSchema):
@@ -32,14 +34,14 @@ class OutlineReply(InputSchema):
     subjects: list[Prose] = Field(min_length=1)
     title: Prose
     terms: list[TermReply]
-    figures: list[str]
+    figures: list[str] = Field(default_factory=list)
 
 
 class ClaimReply(InputSchema):
     number: int
     text: str
     feature_ids: list[str]
-    other_features: list[FeatureReply]
+    other_features: list[FeatureReply] = Field(default_factory=list)
 
 
 class ClaimsReply(InputSchema):

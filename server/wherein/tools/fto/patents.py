@@ -1,20 +1,20 @@
 """The patents that the user supplied, and the quotes from them."""
 
-import re
 from dataclasses import dataclass
 
 from wherein.patent.citations import find_patent_numbers
 from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.claims.parser import parse_claims
 from wherein.patent.languages import Language
+from wherein.patent.text.folding import collapse_whitespace
 from wherein.patent.text.length import count_words
-from wherein.patent.text.scripts import detect_language
+from wherein.patent.text.quotes import QuoteIndex
+from wherein.patent.text.scripts import LETTER_RUN, detect_language
 from wherein.patent.text.sentences import find_sentence_break
+from wherein.patent.text.spans import replace_spans
 from wherein.tools.context import Sources
 from wherein.tools.fto.schemas import FtoInput, PatentQuote
-from wherein.tools.quote_lookup import look_up_quote, unwrap_lines
 
-LETTER_RUN = re.compile(r"[^\W\d_]+")
 # Fewer words, besides patent numbers, are a label or the lettering of a drawing.
 MIN_WORD_COUNT = 6
 
@@ -30,13 +30,6 @@ class SuppliedPatent:
     has_text: bool
 
 
-def remove_patent_numbers(text: str) -> str:
-    spans = find_patent_numbers(text)
-    starts = [0, *(span.end for span in spans)]
-    ends = [*(span.start for span in spans), len(text)]
-    return " ".join(text[start:end] for start, end in zip(starts, ends, strict=True))
-
-
 def trim_claim(claim: ParsedClaim) -> ParsedClaim:
     """Keep one sentence, since a last claim runs on into the next patent of a pasted list."""
     return claim.model_copy(update={"text": claim.text[: find_sentence_break(claim.text)]})
@@ -44,7 +37,8 @@ def trim_claim(claim: ParsedClaim) -> ParsedClaim:
 
 def read_patent(filename: str | None, text: str) -> SuppliedPatent:
     language = detect_language(text)
-    words = " ".join(LETTER_RUN.findall(remove_patent_numbers(text)))
+    prose = replace_spans(text, ((span, " ") for span in find_patent_numbers(text)))
+    words = " ".join(LETTER_RUN.findall(prose))
     return SuppliedPatent(
         filename=filename,
         text=text,
@@ -60,19 +54,22 @@ def read_patents(tool_input: FtoInput, sources: Sources) -> list[SuppliedPatent]
     return [read_patent(None, pasted_text), *patents] if pasted_text else patents
 
 
-def verify_quote(quote: str, patents: list[SuppliedPatent]) -> PatentQuote | None:
-    """Search the claims first, since an abstract or a summary repeats their wording."""
+def verify_quotes(quotes: list[str], patents: list[SuppliedPatent]) -> dict[str, PatentQuote]:
+    """Map each of `quotes` that occurs in `patents` to its source."""
+    # The claims come first, since an abstract or a summary repeats their wording.
     locations: list[tuple[SuppliedPatent, ParsedClaim | None]] = [
         *((patent, claim) for patent in patents for claim in patent.claims),
         *((patent, None) for patent in patents),
     ]
-    match = look_up_quote(quote, [(claim or patent).text for patent, claim in locations])
-    if match is None:
-        return None
-    patent, claim = locations[match.text_index]
-    return PatentQuote(
-        text=unwrap_lines(match.wording, patent.language),
-        language=patent.language,
-        filename=patent.filename,
-        claim_number=claim.number if claim else None,
-    )
+    quote_index = QuoteIndex((claim or patent).text for patent, claim in locations)
+    verified_quotes = {}
+    for quote in quotes:
+        if match := quote_index.find_quote(quote):
+            patent, claim = locations[match.text_index]
+            verified_quotes[quote] = PatentQuote(
+                text=collapse_whitespace(match.wording, patent.language),
+                language=patent.language,
+                filename=patent.filename,
+                claim_number=claim.number if claim else None,
+            )
+    return verified_quotes

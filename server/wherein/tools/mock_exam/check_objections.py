@@ -1,17 +1,15 @@
 """Presents the deterministic findings that fall under a legal ground as objections."""
 
-import re
-
 from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.findings import Finding, FindingCode, FindingSeverity
-from wherein.patent.languages import Language
-from wherein.patent.text.length import CHARACTER_COUNTED_LANGUAGES
+from wherein.patent.languages import UNSPACED_LANGUAGES, Language
+from wherein.patent.text.folding import collapse_whitespace
+from wherein.patent.text.sentences import CLAUSE_BOUNDARY
 from wherein.patent.text.spans import Span, convert_to_text_range
 from wherein.tools.levels import Level
 from wherein.tools.mock_exam.schemas import CheckObjection, DraftQuote, Ground, ObjectedClaim
 from wherein.tools.mock_exam.source import ExaminedDraft
 from wherein.tools.mock_exam.statutes import Statutes
-from wherein.tools.quote_lookup import unwrap_lines
 
 # Every one of these codes is reported on a claim.
 GROUND_BY_CODE = {
@@ -28,7 +26,6 @@ GROUND_BY_CODE = {
     FindingCode.INDEFINITE_WORD: Ground.CLARITY,
     FindingCode.TERM_NOT_IN_DESCRIPTION: Ground.SUPPORT,
 }
-CLAUSE_BOUNDARY = re.compile(r"[，；：、。]|[,;:.](?!\d)")
 MAX_CONTEXT_WORD_COUNT = 6
 MAX_CONTEXT_CHARACTER_COUNT = 16
 # Bounds the work for each finding in a very long claim.
@@ -42,9 +39,9 @@ def slice_utf16(encoded_text: bytes, start: int, end: int) -> str:
 
 def trim_context(before: str, after: str, language: Language) -> tuple[str, str]:
     """Keep the few words on each side that belong to the same clause."""
-    before = unwrap_lines(CLAUSE_BOUNDARY.split(before)[-1].lstrip(), language)
-    after = unwrap_lines(CLAUSE_BOUNDARY.split(after)[0].rstrip(), language)
-    if language in CHARACTER_COUNTED_LANGUAGES:
+    before = collapse_whitespace(CLAUSE_BOUNDARY.split(before)[-1].lstrip(), language)
+    after = collapse_whitespace(CLAUSE_BOUNDARY.split(after)[0].rstrip(), language)
+    if language in UNSPACED_LANGUAGES:
         return before[-MAX_CONTEXT_CHARACTER_COUNT:], after[:MAX_CONTEXT_CHARACTER_COUNT]
     return (
         " ".join(before.split(" ")[-MAX_CONTEXT_WORD_COUNT - 1 :]),
@@ -61,7 +58,7 @@ def quote_finding(finding: Finding, claim: ParsedClaim, language: Language) -> D
         slice_utf16(encoded_text, end, end + CONTEXT_WINDOW_UNITS),
         language,
     )
-    text = before + unwrap_lines(finding.excerpt, language) + after
+    text = before + collapse_whitespace(finding.excerpt, language) + after
     return DraftQuote(
         text=text,
         block_id=claim.id,

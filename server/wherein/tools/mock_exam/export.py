@@ -3,10 +3,10 @@ from pydantic import BaseModel
 from wherein.patent.findings import Finding, FindingCode
 from wherein.patent.languages import Language
 from wherein.patent.offices import Office
+from wherein.patent.text.folding import collapse_whitespace
 from wherein.tools.levels import Level
 from wherein.tools.locales import load_locales
 from wherein.tools.mock_exam.schemas import Ground, MockExamOutput, ModelObjection, Objection
-from wherein.tools.quote_lookup import unwrap_lines
 
 
 class ExportLocale(BaseModel):
@@ -34,7 +34,7 @@ LOCALES = load_locales("mock_exam", ExportLocale)
 
 
 def format_finding(finding: Finding, draft_language: Language, locale: ExportLocale) -> str:
-    excerpt = unwrap_lines(finding.excerpt, draft_language)
+    excerpt = collapse_whitespace(finding.excerpt, draft_language)
     return locale.findings[finding.code].format(excerpt=excerpt, **finding.params)
 
 

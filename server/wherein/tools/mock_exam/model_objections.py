@@ -2,27 +2,30 @@
 
 from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.draft import Block
+from wherein.patent.text.folding import collapse_whitespace
+from wherein.patent.text.quotes import QuoteIndex
 from wherein.tools.mock_exam.replies import ObjectionReply
 from wherein.tools.mock_exam.schemas import DraftQuote, ModelObjection, ObjectedClaim
 from wherein.tools.mock_exam.source import ExaminedDraft
 from wherein.tools.mock_exam.statutes import Statutes
-from wherein.tools.quote_lookup import look_up_quote, unwrap_lines
 
 
 def verify_quote(
     quote: str, objected_claims: list[ParsedClaim], draft: ExaminedDraft
 ) -> DraftQuote | None:
     """Search the objected claims first, since other claims and the summary repeat their wording."""
-    scopes: list[list[Block]] = [[*objected_claims], [*draft.claims, *draft.passages]]
-    for blocks in scopes:
-        if match := look_up_quote(quote, [block.text for block in blocks]):
-            block = blocks[match.text_index]
-            return DraftQuote(
-                text=unwrap_lines(match.wording, draft.language),
-                block_id=block.id,
-                claim_number=block.number if isinstance(block, ParsedClaim) else None,
-            )
-    return None
+    block: Block
+    if match := QuoteIndex(claim.text for claim in objected_claims).find_quote(quote):
+        block = objected_claims[match.text_index]
+    elif match := draft.quote_index.find_quote(quote):
+        block = draft.blocks[match.text_index]
+    else:
+        return None
+    return DraftQuote(
+        text=collapse_whitespace(match.wording, draft.language),
+        block_id=block.id,
+        claim_number=block.number if isinstance(block, ParsedClaim) else None,
+    )
 
 
 def build_model_objections(

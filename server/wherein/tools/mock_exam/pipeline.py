@@ -45,9 +45,7 @@ async def review_draft(
         REVIEW_PROMPT,
         build_review_data(draft, grounds),
         variables={"office": office, "grounds": grounds, "max_count": OBJECTIONS_PER_REVIEW},
-        find_problems=lambda reply: find_review_problems(
-            reply, draft.text, context.output_language
-        ),
+        find_problems=lambda reply: find_review_problems(reply, draft, context.output_language),
     )
     return [objection for objection in reply.objections if objection.ground in grounds]
 

@@ -4,10 +4,10 @@ import re
 
 from wherein.core.schema import InputSchema
 from wherein.patent.languages import Language
-from wherein.patent.text.quotes import find_quote
 from wherein.tools.generation import Prompt
 from wherein.tools.levels import Level
 from wherein.tools.mock_exam.schemas import Ground
+from wherein.tools.mock_exam.source import ExaminedDraft
 from wherein.tools.reply_fields import Prose
 from wherein.tools.verification import (
     collect_texts,
@@ -42,19 +42,19 @@ class ReviewReply(InputSchema):
 REVIEW_PROMPT = Prompt("mock_exam", "review", ReviewReply)
 
 
-def find_invented_prior_art(reply: ReviewReply, draft_text: str) -> list[str]:
+def find_invented_prior_art(reply: ReviewReply, draft: ExaminedDraft) -> list[str]:
     citations = PRIOR_ART_CITATION.findall("\n".join(collect_texts(reply)))
     return [
         f'"{citation}" cites a document, but no search was made. Remove every statement about it.'
         for citation in dict.fromkeys(citations)
-        if find_quote(citation, draft_text) is None
+        if draft.quote_index.find_quote(citation) is None
     ]
 
 
-def find_review_problems(reply: ReviewReply, draft_text: str, language: Language) -> list[str]:
+def find_review_problems(reply: ReviewReply, draft: ExaminedDraft, language: Language) -> list[str]:
     return [
-        *find_invented_patent_numbers(reply, draft_text),
-        *find_invented_prior_art(reply, draft_text),
+        *find_invented_patent_numbers(reply, draft.text),
+        *find_invented_prior_art(reply, draft),
         # A response may propose claim wording, which is in the draft's language.
         *find_wrong_language(reply, language, excluded_fields=("quote", "response")),
     ]

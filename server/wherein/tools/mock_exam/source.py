@@ -11,6 +11,7 @@ from wherein.patent.draft import Block
 from wherein.patent.findings import Finding
 from wherein.patent.languages import Language
 from wherein.patent.offices import Office
+from wherein.patent.text.quotes import QuoteIndex
 from wherein.patent.text.scripts import detect_language
 from wherein.tools.context import SourceDraft, Sources
 from wherein.tools.mock_exam.schemas import MockExamInput
@@ -31,9 +32,17 @@ class ExaminedDraft:
     has_description: bool
     findings: list[Finding]
 
+    @property
+    def blocks(self) -> list[Block]:
+        return [*self.claims, *self.passages]
+
     @cached_property
     def text(self) -> str:
-        return "\n".join(block.text for block in [*self.claims, *self.passages])
+        return "\n".join(block.text for block in self.blocks)
+
+    @cached_property
+    def quote_index(self) -> QuoteIndex:
+        return QuoteIndex(block.text for block in self.blocks)
 
 
 def get_draft_text(tool_input: MockExamInput, sources: Sources) -> str:

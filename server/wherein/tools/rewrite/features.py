@@ -3,37 +3,39 @@
 from uuid import uuid4
 
 from wherein.patent.checks.additions import find_feature_name
-from wherein.patent.claims.parser import parse_draft_claims
 from wherein.patent.draft import Block, Draft, Feature
 from wherein.patent.terms.claim_terms import find_claim_terms
-from wherein.tools.drafting.features import CLAUSE_DELIMITER, verify_feature
+from wherein.patent.text.quotes import QuoteIndex
+from wherein.patent.text.sentences import split_clauses
+from wherein.tools.drafting.features import verify_feature
 from wherein.tools.drafting.replies import FeatureReply
 
 
-def create_feature(name: str, quote: str | None) -> Feature:
-    return Feature(id=str(uuid4()), name=name, quote=quote)
+def create_addition(name: str) -> Feature:
+    return Feature(id=str(uuid4()), name=name, quote=None)
 
 
 def find_added_clause(text: str, base_text: str) -> str:
-    clauses = [clause.strip() for clause in CLAUSE_DELIMITER.split(text)]
-    return max(clauses, key=lambda clause: (clause not in base_text, len(clause)))
+    return max(
+        split_clauses(text), key=lambda clause: (clause not in base_text, len(clause)), default=text
+    )
 
 
 def verify_reported_feature(
-    reply: FeatureReply, text: str, base_text: str, disclosure: str
+    reply: FeatureReply, text: str, base_text: str, disclosure_index: QuoteIndex
 ) -> Feature:
-    feature = verify_feature(reply, 0, disclosure)
+    feature = verify_feature(reply, str(uuid4()), disclosure_index)
     # The checks mark an AI addition at its name, so a paraphrased name would hide it.
     if feature.quote is None and not find_feature_name(feature.name, text):
-        return create_feature(find_added_clause(text, base_text), None)
-    return create_feature(feature.name, feature.quote)
+        return create_addition(find_added_clause(text, base_text))
+    return feature
 
 
 def find_unreported_elements(claim: Block, draft: Draft, known_text: str) -> list[Feature]:
     """Return the elements of `claim` that are not in `known_text`."""
-    [terms] = find_claim_terms(parse_draft_claims([claim], draft.language), draft.language)
+    [terms] = find_claim_terms([claim], draft.language)
     return [
-        create_feature(term.name, None)
+        create_addition(term.name)
         for term in terms
         if term.is_element and not find_feature_name(term.name, known_text)
     ]
@@ -50,8 +52,9 @@ def list_added_features(
         and not find_feature_name(feature.name, base_text)
     ]
     known_names = {feature.name.casefold() for feature in draft.features}
+    disclosure_index = QuoteIndex([disclosure])
     for reply in replies:
-        feature = verify_reported_feature(reply, block.text, base_text, disclosure)
+        feature = verify_reported_feature(reply, block.text, base_text, disclosure_index)
         if feature.name.casefold() not in known_names:
             known_names.add(feature.name.casefold())
             features.append(feature)

@@ -12,14 +12,13 @@ from wherein.patent.claims.references import get_parent_numbers
 from wherein.patent.draft import Block, Draft
 from wherein.patent.editing.blocks import get_block, get_claim_number
 from wherein.patent.editing.suggestions import Suggestion
-from wherein.patent.languages import LANGUAGE_NAMES
-from wherein.patent.text.scripts import is_written_in
 from wherein.tools.context import ToolContext
 from wherein.tools.drafting.normalization import normalize_claim, normalize_paragraphs
 from wherein.tools.generation import Prompt, generate_reply
 from wherein.tools.rewrite.features import list_added_features
 from wherein.tools.rewrite.prompt_data import build_prompt_data
 from wherein.tools.rewrite.schemas import RewriteAction, RewriteInput, RewriteReply
+from wherein.tools.verification import find_language_problems
 
 BLOCK_PROMPT = Prompt("rewrite", "block", RewriteReply)
 SUPPORT_PROMPT = Prompt("rewrite", "support", RewriteReply)
@@ -75,8 +74,8 @@ def find_problems(task: RewriteTask, reply: RewriteReply) -> list[str]:
     text = normalize_text(task, reply)
     if not 0 < len(text) <= MAX_BLOCK_LENGTH:
         return [f"The text must have between 1 and {MAX_BLOCK_LENGTH} characters."]
-    if not is_written_in(text, task.draft.language):
-        return [f"The text is not in {LANGUAGE_NAMES[task.draft.language]}."]
+    if problems := find_language_problems([text], task.draft.language):
+        return problems
     return find_dependency_problems(task, text) if task.writes_claim else []
 
 

@@ -1,19 +1,20 @@
 """Frames the invention, then plans the portfolio and advises on each office concurrently."""
 
+import asyncio
 from collections.abc import Callable
 
 from pydantic import BaseModel
 
 from wherein.patent.languages import Language
 from wherein.patent.offices import Office
-from wherein.patent.text.quotes import find_quote
+from wherein.patent.text.quotes import QuoteIndex
 from wherein.tools.concurrency import run_stage
 from wherein.tools.context import Progress, Stage, ToolContext
 from wherein.tools.generation import Prompt, generate_reply
 from wherein.tools.source_material import join_source_text, list_attachment_texts, list_drawings
 from wherein.tools.strategy.filing_rules import build_timeline, list_filing_rules
 from wherein.tools.strategy.localization import LOCALES, StrategyLocale
-from wherein.tools.strategy.periods import find_periods, find_unsupplied_periods
+from wherein.tools.strategy.periods import Periods, find_periods, find_unsupplied_periods
 from wherein.tools.strategy.replies import (
     DefensiveAction,
     DefensiveProposal,
@@ -40,9 +41,7 @@ JURISDICTION_PROMPT = Prompt("strategy", "jurisdiction", JurisdictionReply)
 ReplyCheck = Callable[[BaseModel], list[str]]
 
 
-def create_strategy_check(
-    source: str, language: Language, allowed_periods: dict[str, str]
-) -> ReplyCheck:
+def create_strategy_check(source: str, language: Language, allowed_periods: Periods) -> ReplyCheck:
     check_reply = create_reply_check(source, language, excluded_fields=["disclosure_quote"])
     return lambda reply: check_reply(reply) + find_unsupplied_periods(reply, allowed_periods)
 
@@ -73,11 +72,12 @@ def build_prior_disclosure(
     quote: str | None, source: str, locale: StrategyLocale
 ) -> PriorDisclosure | None:
     """Keep the warning even if `quote` is a paraphrase, since a missed disclosure costs rights."""
-    if not quote or quote.isspace():
+    if quote is None:
         return None
-    span = find_quote(quote, source)
-    verified_quote = source[span.start : span.end] if span else None
-    return PriorDisclosure(warning=locale.disclosure_warning, quote=verified_quote)
+    match = QuoteIndex([source]).find_quote(quote)
+    return PriorDisclosure(
+        warning=locale.disclosure_warning, quote=match.wording if match else None
+    )
 
 
 def build_defensive_item(proposal: DefensiveProposal, locale: StrategyLocale) -> PortfolioItem:
@@ -102,7 +102,8 @@ async def run_strategy(tool_input: StrategyInput, context: ToolContext) -> Strat
     locale = LOCALES[context.output_language]
     offices = [office for office in Office if office in tool_input.jurisdictions]
     source = join_source_text(tool_input.description, context)
-    check_reply = create_strategy_check(source, context.output_language, find_periods(source))
+    supplied_periods = await asyncio.to_thread(find_periods, source)
+    check_reply = create_strategy_check(source, context.output_language, supplied_periods)
     images = list_drawings(context)
     data = {"description": tool_input.description, "attachments": list_attachment_texts(context)}
 
@@ -120,8 +121,11 @@ async def run_strategy(tool_input: StrategyInput, context: ToolContext) -> Strat
     assert isinstance(portfolio_reply, PortfolioReply)
 
     await context.report_progress(Progress(stage=Stage.CHECKING))
+    prior_disclosure = await asyncio.to_thread(
+        build_prior_disclosure, framing.disclosure_quote, source, locale
+    )
     return StrategyOutput(
-        prior_disclosure=build_prior_disclosure(framing.disclosure_quote, source, locale),
+        prior_disclosure=prior_disclosure,
         framing=InventionFraming.model_validate(framing),
         portfolio=build_portfolio(framing, portfolio_reply, locale),
         trade_secrets=[TradeSecret.model_validate(item) for item in portfolio_reply.trade_secrets],

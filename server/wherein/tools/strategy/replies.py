@@ -5,7 +5,7 @@ from enum import StrEnum
 from pydantic import Field
 
 from wherein.core.schema import InputSchema
-from wherein.tools.reply_fields import Prose, ProseList
+from wherein.tools.reply_fields import OptionalText, Prose, ProseList
 
 
 class FilingProposal(InputSchema):
@@ -37,7 +37,7 @@ class FramingReply(InputSchema):
     detectability: Prose
     design_arounds: ProseList
     core: FilingProposal
-    disclosure_quote: str | None
+    disclosure_quote: OptionalText
 
 
 class PortfolioReply(InputSchema):

@@ -1,11 +1,11 @@
 """Segments the source, fixes the glossary, translates in chunks, verifies, and retries once."""
 
 import asyncio
-import re
 from collections import defaultdict
 from collections.abc import Sequence
 
 from wherein.patent.findings import FindingSeverity
+from wherein.patent.text.scripts import LETTER_RUN
 from wherein.patent.translation import Direction, Segment, Translation
 from wherein.patent.translation_checks import SegmentFinding, SegmentFindingCode, check_translation
 from wherein.tools.concurrency import run_stage
@@ -18,12 +18,11 @@ from wherein.tools.translation.segmentation import segment_texts
 from wherein.tools.translation.source import list_source_texts, resolve_source_language
 from wherein.tools.translation.translator import FindingsById, TextsById, Translator
 
-LETTER = re.compile(r"[^\W\d_]")
 UNTRANSLATED_CODES = {SegmentFindingCode.MISSING_TRANSLATION, SegmentFindingCode.WRONG_LANGUAGE}
 
 
 def has_words(segment: Segment) -> bool:
-    return bool(LETTER.search(segment.source_text))
+    return bool(LETTER_RUN.search(segment.source_text))
 
 
 def is_untranslated(findings: Sequence[SegmentFinding]) -> bool:

@@ -16,6 +16,7 @@ from wherein.patent.translation_checks import SegmentFinding
 from wherein.tools.context import ToolContext
 from wherein.tools.failures import ToolError
 from wherein.tools.generation import Prompt, generate_reply
+from wherein.tools.reply_fields import remove_emphasis
 from wherein.tools.translation.glossary import Glossary, build_prompt_variables
 
 logger = logging.getLogger(__name__)
@@ -46,7 +47,7 @@ def describe_segment(segment: Segment) -> dict[str, object]:
 
 def clean_text(text: str, segment: Segment, language: Language) -> str:
     """Remove Markdown that the source lacks, and the label, which the export adds."""
-    text = (text if "**" in segment.source_text else text.replace("**", "")).strip()
+    text = (text if "**" in segment.source_text else remove_emphasis(text)).strip()
     for label in filter(None, (format_segment_label(segment, language), segment.source_label)):
         # "1." is no label in "1.5 parts of resin".
         if match := re.match(rf"{re.escape(fold_width(label))}(?!(?<=\.)\d)\s*", fold_width(text)):

@@ -3,7 +3,7 @@
 import re
 from itertools import accumulate
 
-from wherein.patent.languages import Language
+from wherein.patent.languages import UNSPACED_LANGUAGES, Language
 
 WIDE_RUN = re.compile(r"[\u1100-\u115f\u2e80-\ua4cf\uac00-\ud7a3\uf900-\ufaff\uff00-\uff60]+")
 CLAUSE_END = re.compile(r"(?:[;:；：](?: ?(?:and|or|以及|及|和|或|및|또는))?|と[、，])$")
@@ -14,7 +14,6 @@ MARGIN_WIDTHS = range(30, 200)
 # Shares of the margin's width. Lines in a proportional font vary, and a label shortens the first.
 FULL_LINE_SHARE = 0.9
 LONG_LINE_SHARE = 0.6
-SPACED_LANGUAGES = (Language.EN, Language.KO)
 
 
 def measure_width(text: str) -> int:
@@ -56,7 +55,7 @@ def get_separator(last_character: str, next_character: str, language: Language) 
     if last_character == "-":
         return ""
     pair = last_character + next_character
-    return " " if language in SPACED_LANGUAGES or (pair.isascii() and pair.isalnum()) else ""
+    return " " if language not in UNSPACED_LANGUAGES or (pair.isascii() and pair.isalnum()) else ""
 
 
 def unwrap_lines(text: str, margin_width: int | None, language: Language) -> str:
