@@ -22,7 +22,7 @@ def build_fto_input(**overrides):
     return {"tool": "fto"} | fields | overrides
 
 
-def create_counsel(**fields):
+def create_assessment_model(**fields):
     """Return a model that sets `fields` in every sample assessment."""
 
     def set_fields(reply, _request):

@@ -30,7 +30,7 @@ def build_objection(**overrides):
     } | overrides
 
 
-def create_examiner(*objections):
+def create_review_model(*objections):
     return ScriptedModel(mock_exam_review=lambda _reply, _request: {"objections": objections})
 
 

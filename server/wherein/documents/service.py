@@ -14,7 +14,7 @@ from wherein.documents.schemas import (
     DocumentResponse,
     TermMatchList,
 )
-from wherein.documents.size_limits import check_text_length
+from wherein.documents.size_limits import validate_block_length
 from wherein.patent.draft import Block
 from wherein.patent.editing.blocks import DocumentBody, index_blocks, list_claim_ids
 from wherein.patent.editing.rebasing import Rebaser
@@ -56,6 +56,6 @@ def build_conflict_preview(body: DocumentBody, query: ConflictQuery) -> Conflict
 async def preview_conflict(
     session: AsyncSession, user_id: UUID, document_id: UUID, query: ConflictQuery
 ) -> ConflictPreview:
-    check_text_length(query.text)
+    validate_block_length(query.text)
     body = await read_body(session, user_id, document_id)
     return await asyncio.to_thread(build_conflict_preview, body, query)

@@ -10,11 +10,12 @@ from wherein.core.limits import (
     MAX_EDITED_CLAIM_COUNT,
     MAX_PARAGRAPH_COUNT,
 )
+from wherein.core.text_length import validate_text_length
 from wherein.patent.draft import Draft
 from wherein.patent.editing.blocks import DocumentBody, list_claim_ids
 
 
-def count_characters(body: DocumentBody) -> int:
+def compute_length(body: DocumentBody) -> int:
     return sum(len(block.text) for block in body.blocks)
 
 
@@ -27,24 +28,22 @@ def count_paragraphs(body: DocumentBody) -> int:
 
 
 LIMITS_BY_ERROR_CODE: dict[ErrorCode, tuple[Callable[[DocumentBody], int], int]] = {
-    "document_too_long": (count_characters, MAX_DOCUMENT_LENGTH),
+    "document_too_long": (compute_length, MAX_DOCUMENT_LENGTH),
     "too_many_claims": (count_claims, MAX_EDITED_CLAIM_COUNT),
     "too_many_paragraphs": (count_paragraphs, MAX_PARAGRAPH_COUNT),
 }
 
 
-def check_text_length(text: str) -> None:
-    if len(text) > MAX_BLOCK_LENGTH:
-        message = f"text must have at most {MAX_BLOCK_LENGTH} characters, got {len(text)}"
-        raise ApiError(422, "text_too_long", message, limit=MAX_BLOCK_LENGTH, length=len(text))
+def validate_block_length(text: str) -> None:
+    validate_text_length(len(text), MAX_BLOCK_LENGTH)
 
 
-def check_growth(old_body: DocumentBody, new_body: DocumentBody) -> None:
+def validate_growth(old_body: DocumentBody, new_body: DocumentBody) -> None:
     """AI output that is already past a limit can still be shortened."""
     old_lengths = {block.id: len(block.text) for block in old_body.blocks}
     for block in new_body.blocks:
         if len(block.text) > old_lengths.get(block.id, 0):
-            check_text_length(block.text)
+            validate_block_length(block.text)
     for code, (measure_size, limit) in LIMITS_BY_ERROR_CODE.items():
         size = measure_size(new_body)
         if size > max(limit, measure_size(old_body)):

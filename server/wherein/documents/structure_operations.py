@@ -9,7 +9,7 @@ from wherein.documents.operation_schemas import (
     ReplaceTermOperation,
     StructureOperation,
 )
-from wherein.documents.size_limits import check_text_length
+from wherein.documents.size_limits import validate_block_length
 from wherein.patent.draft import Block, Claim, Draft
 from wherein.patent.editing.blocks import get_block, index_blocks
 from wherein.patent.editing.claims import delete_claim, insert_claim, move_claim
@@ -25,7 +25,7 @@ def apply_insertion(
     operation: InsertClaimOperation | InsertParagraphOperation,
     base_claim_ids: list[str],
 ) -> Draft:
-    check_text_length(operation.text)
+    validate_block_length(operation.text)
     if operation.block_id in index_blocks(draft):
         raise ApiError(422, "invalid_request", f"block_id {operation.block_id} already exists")
     if isinstance(operation, InsertClaimOperation):

@@ -22,7 +22,7 @@ from wherein.documents.responses import commit_and_respond
 from wherein.documents.revisions import load_revision_body, save_body
 from wherein.documents.rewrites import load_suggestion
 from wherein.documents.schemas import DocumentResponse
-from wherein.documents.size_limits import check_growth, check_text_length
+from wherein.documents.size_limits import validate_block_length, validate_growth
 from wherein.documents.structure_operations import apply_structure_operation
 from wherein.models.documents import AppliedRequest, Document, RevisionKind
 from wherein.models.runs import Run
@@ -80,7 +80,7 @@ async def apply_operation(
 ) -> DocumentBody:
     match operation:
         case SetTextOperation():
-            check_text_length(operation.text)
+            validate_block_length(operation.text)
             edit = TextEdit(operation.block_id, operation.base_text, operation.text, base_claim_ids)
             return await asyncio.to_thread(set_text, body, edit)
         case RestoreRevisionOperation():
@@ -123,7 +123,7 @@ async def apply_update(session: AsyncSession, document: Document, update: Docume
             body = await apply_operation(session, document, body, operation, update.base_claim_ids)
             if kind is RevisionKind.TEXT:
                 kind = REVISION_KIND_BY_OPERATION[operation.type]
-    check_growth(old_body, body)
+    validate_growth(old_body, body)
     await update_dismissals(document, old_body, body, update)
     has_own_revision = kind is not RevisionKind.TEXT
     if has_own_revision or body != old_body:

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wherein.core.errors import ApiError
 from wherein.core.limits import MAX_RUN_TEXT_LENGTH
 from wherein.core.rate_limits import MINUTE, enforce_rate_limit
 from wherein.core.settings import Settings
+from wherein.core.text_length import validate_text_length
 from wherein.documents.sources import load_source_draft
 from wherein.draft_checks.schemas import CheckedClaim, DraftCheckRequest, DraftCheckResponse
 from wherein.patent.checks import CheckReport, check_draft, check_text
@@ -22,9 +22,7 @@ async def run_draft_checks(
     session: AsyncSession, settings: Settings, user_id: UUID, request: DraftCheckRequest
 ) -> DraftCheckResponse:
     text = request.text or ""
-    if len(text) > MAX_RUN_TEXT_LENGTH:
-        message = f"text must be at most {MAX_RUN_TEXT_LENGTH} characters, got {len(text)}"
-        raise ApiError(422, "text_too_long", message, limit=MAX_RUN_TEXT_LENGTH, length=len(text))
+    validate_text_length(len(text), MAX_RUN_TEXT_LENGTH)
     limit = settings.draft_checks_per_minute
     await enforce_rate_limit(session, f"draft_check:{user_id}", limit, MINUTE)
     run_id = request.draft_run_id

@@ -3,6 +3,7 @@
 Claim and paragraph numbers follow from position, and a claim's parents from parsing its text.
 """
 
+from collections.abc import Sequence
 from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
@@ -92,3 +93,7 @@ class Draft(Schema):
     @property
     def blocks(self) -> list[Block]:
         return [self.title, self.abstract, *self.claims, *self.paragraphs]
+
+
+def number_ids(ids: Sequence[str]) -> dict[str, int]:
+    return {block_id: number for number, block_id in enumerate(ids, start=1)}

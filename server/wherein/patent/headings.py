@@ -1,6 +1,7 @@
 """Splits pasted text at the headings of a patent application."""
 
 import re
+from dataclasses import dataclass, field
 from enum import Enum
 from functools import cache
 from typing import NamedTuple
@@ -39,6 +40,22 @@ class Part(NamedTuple):
     text: str
 
 
+@dataclass
+class SourceSection:
+    kind: PartKind | None = None
+    heading: str = ""
+    lines: list[str] = field(default_factory=list)
+
+    @property
+    def part(self) -> Part:
+        return Part(self.kind, "\n".join(self.lines).strip())
+
+
+class SectionedText(NamedTuple):
+    sections: list[SourceSection]
+    page_headers: list[str]
+
+
 @cache
 def compile_heading(language: Language) -> re.Pattern[str]:
     words = LEXICONS[language].headings
@@ -59,22 +76,29 @@ def compile_page_header(language: Language) -> re.Pattern[str]:
     return re.compile(f"(?:{header}{SPACE}){{1,3}}", re.IGNORECASE)
 
 
-def split_at_headings(text: str, language: Language) -> list[Part]:
-    """Return the parts in order, without headings, page headers or indentation."""
-    heading_pattern = compile_heading(language)
-    page_header_pattern = compile_page_header(language)
-    groups: list[tuple[PartKind | None, list[str]]] = [(None, [])]
-    is_page_header = False
-    for raw_line in INVISIBLE_CHARACTER.sub("", text).splitlines():
-        line = raw_line.strip()
-        folded_line = fold_width(line)
-        # Page and margin numbers come with the page header, each on a line of its own.
-        is_page_header = len(line) <= MAX_PAGE_HEADER_LENGTH and bool(
-            page_header_pattern.fullmatch(folded_line) or (is_page_header and line.isdigit())
-        )
+def is_page_header(line: str, language: Language) -> bool:
+    pattern = compile_page_header(language)
+    return len(line) <= MAX_PAGE_HEADER_LENGTH and bool(pattern.fullmatch(fold_width(line)))
+
+
+def split_sections(text: str, language: Language) -> SectionedText:
+    """Return the sections in order, without indentation, and the page headers apart."""
+    sections = [SourceSection()]
+    page_headers = []
+    is_header = False
+    for line in map(str.strip, INVISIBLE_CHARACTER.sub("", text).splitlines()):
+        section = sections[-1]
         # A lowercase "field" or "claim" alone on a line is a wrapped sentence.
-        if not line[:1].islower() and (heading := heading_pattern.match(folded_line)):
-            groups.append((PartKind(heading.lastgroup), [line[heading.end() :]]))
-        elif not is_page_header:
-            groups[-1][1].append(line)
-    return [Part(kind, "\n".join(lines).strip()) for kind, lines in groups]
+        heading = None if line[:1].islower() else compile_heading(language).match(fold_width(line))
+        kind = PartKind(heading.lastgroup) if heading else None
+        # A PDF repeats the claims heading on every page, and page numbers follow the header.
+        is_repeated = kind is section.kind is PartKind.CLAIMS and line == section.heading
+        is_header = is_repeated or is_page_header(line, language) or (is_header and line.isdigit())
+        if is_header:
+            page_headers.append(line)
+        elif heading:
+            end = heading.end()
+            sections.append(SourceSection(kind, line[:end].strip(), [line[end:].strip()]))
+        else:
+            section.lines.append(line)
+    return SectionedText(sections, page_headers)

@@ -4,8 +4,8 @@ from typing import Annotated
 
 from pydantic import Field
 
-from wherein.core.errors import ApiError
 from wherein.core.limits import MAX_RUN_TEXT_LENGTH
+from wherein.core.text_length import validate_text_length
 from wherein.patent.languages import Language
 from wherein.tools.context import Sources, ToolContext
 from wherein.tools.discovery.pipeline import run_discovery
@@ -46,9 +46,7 @@ def validate_tool_input(tool_input: ToolInput, sources: Sources, output_language
         len(value) for name, value in tool_input if name != "tool" and type(value) is str
     )
     length = form_length + sum(len(attachment.text) for attachment in sources.attachments)
-    if length > MAX_RUN_TEXT_LENGTH:
-        message = f"run text must be at most {MAX_RUN_TEXT_LENGTH} characters, got {length}"
-        raise ApiError(422, "text_too_long", message, limit=MAX_RUN_TEXT_LENGTH, length=length)
+    validate_text_length(length, MAX_RUN_TEXT_LENGTH)
     if isinstance(tool_input, MockExamInput):
         validate_mock_exam(tool_input, sources)
 

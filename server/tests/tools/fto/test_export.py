@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.fto import assess_product, create_counsel
+from tests.support.fto import assess_product, create_assessment_model
 from wherein.patent.languages import Language
 from wherein.tools.fto.export import format_fto
 
@@ -21,7 +21,7 @@ async def test_export_qualifies_a_low_level():
 
 
 async def test_export_marks_an_unverified_level():
-    text = await export_text(create_counsel(quotes=["a titanium latch"]))
+    text = await export_text(create_assessment_model(quotes=["a titanium latch"]))
 
     assert "1. [High] locking sleeve\nUnverified:" in text
 

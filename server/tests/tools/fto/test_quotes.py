@@ -1,11 +1,11 @@
 import pytest
 
 from tests.support.claim_texts import CLAIM_TEXTS
-from tests.support.fto import PATENT_TEXT, assess_product, create_counsel
+from tests.support.fto import PATENT_TEXT, assess_product, create_assessment_model
 
 
 async def verify_quote(quote, **arguments):
-    output = await assess_product(create_counsel(quotes=[quote]), **arguments)
+    output = await assess_product(create_assessment_model(quotes=[quote]), **arguments)
     return output.elements[0].quotes[0]
 
 
@@ -40,14 +40,16 @@ async def test_quote_names_the_attachment_that_it_is_from():
 
 @pytest.mark.parametrize("level", ["high", "medium", "low"])
 async def test_invented_quote_is_removed_and_its_level_is_kept_as_unverified(level):
-    output = await assess_product(create_counsel(quotes=["a titanium latch"], level=level))
+    output = await assess_product(create_assessment_model(quotes=["a titanium latch"], level=level))
 
     element = output.elements[0]
     assert (element.quotes, element.level, element.is_unverified) == ([], level, True)
 
 
 async def test_one_real_quote_does_not_verify_an_invented_one():
-    output = await assess_product(create_counsel(quotes=["a titanium latch", "collar is threaded"]))
+    output = await assess_product(
+        create_assessment_model(quotes=["a titanium latch", "collar is threaded"])
+    )
 
     element = output.elements[0]
     assert [quote.text for quote in element.quotes] == ["collar is threaded"]
@@ -58,14 +60,14 @@ async def test_product_description_is_not_a_source_of_patent_quotes():
     description = "Our arm folds on a hinge and is held open by a magnetic latch."
 
     output = await assess_product(
-        create_counsel(quotes=["a magnetic latch"]), productDescription=description
+        create_assessment_model(quotes=["a magnetic latch"]), productDescription=description
     )
 
     assert output.elements[0].quotes == []
 
 
 async def test_only_a_low_level_needs_no_quote():
-    output = await assess_product(create_counsel(quotes=[]))
+    output = await assess_product(create_assessment_model(quotes=[]))
 
     assert {element.level: element.is_unverified for element in output.elements} == {
         "high": True,

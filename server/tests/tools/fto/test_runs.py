@@ -3,7 +3,7 @@ import json
 import pytest
 
 from dev.language_model import FakeModelMode
-from tests.support.fto import PATENT_TEXT, assess_product, build_fto_input, create_counsel
+from tests.support.fto import PATENT_TEXT, assess_product, build_fto_input, create_assessment_model
 from tests.support.models import ScriptedModel
 from wherein.tools.failures import ToolError
 
@@ -57,7 +57,7 @@ async def test_unassessed_element_fails_the_run():
 )
 async def test_unsupplied_patent_number_fails_the_run(fields):
     with pytest.raises(ToolError, match="fto_assessments reply has 1 problems"):
-        await assess_product(create_counsel(**fields))
+        await assess_product(create_assessment_model(**fields))
 
 
 async def test_unsupplied_patent_number_in_an_element_name_fails_the_run():
@@ -73,7 +73,7 @@ async def test_patent_number_from_the_text_or_a_filename_may_be_named():
     reason = "Compare US 9,111,222 with US 8,000,111."
 
     output = await assess_product(
-        create_counsel(reason=reason), texts_by_filename={"US8000111.pdf": PATENT_TEXT}
+        create_assessment_model(reason=reason), texts_by_filename={"US8000111.pdf": PATENT_TEXT}
     )
 
     assert output.elements[0].reason == reason

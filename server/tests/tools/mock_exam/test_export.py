@@ -5,7 +5,7 @@ import pytest
 from tests.support.mock_exam import (
     APPLICATION_TEXT,
     build_objection,
-    create_examiner,
+    create_review_model,
     examine_draft,
 )
 from wherein.patent.findings import FindingCode
@@ -37,13 +37,13 @@ def list_finding_placeholders(language):
 
 
 async def test_export_lists_objections_from_the_model_and_the_checks():
-    output = await examine_draft(create_examiner(build_objection()))
+    output = await examine_draft(create_review_model(build_objection()))
 
     assert format_mock_exam(output, Language.EN).endswith(EXPECTED_OBJECTIONS)
 
 
 async def test_export_replaces_an_invented_quote_with_a_warning():
-    output = await examine_draft(create_examiner(build_objection(quote="a titanium latch")))
+    output = await examine_draft(create_review_model(build_objection(quote="a titanium latch")))
 
     text = format_mock_exam(output, Language.EN)
 

@@ -6,7 +6,7 @@ from tests.support.claim_texts import CLAIM_TEXTS
 from tests.support.mock_exam import (
     APPLICATION_TEXT,
     build_objection,
-    create_examiner,
+    create_review_model,
     examine_draft,
     list_objections,
 )
@@ -15,7 +15,9 @@ from wherein.tools.failures import ToolError
 
 
 async def verify_objections(*objections, **overrides):
-    return list_objections(await examine_draft(create_examiner(*objections), **overrides), "model")
+    return list_objections(
+        await examine_draft(create_review_model(*objections), **overrides), "model"
+    )
 
 
 async def test_quote_is_shown_in_the_drafts_own_wording():
@@ -70,7 +72,7 @@ async def test_repeated_objection_appears_once():
 
 
 async def test_objections_are_ordered_by_severity():
-    model = create_examiner(build_objection(severity="low"), build_objection(ground="clarity"))
+    model = create_review_model(build_objection(severity="low"), build_objection(ground="clarity"))
 
     output = await examine_draft(model)
 
@@ -109,7 +111,7 @@ async def test_statute_follows_the_office_and_output_language(office, language, 
     ],
 )
 async def test_invented_prior_art_fails_the_run(language, reason):
-    model = create_examiner(build_objection(title=reason, reason=reason))
+    model = create_review_model(build_objection(title=reason, reason=reason))
 
     with pytest.raises(ToolError, match="1 problems after its retry"):
         await examine_draft(model, language)
@@ -135,11 +137,11 @@ async def test_patent_that_the_draft_cites_may_be_named():
 
 async def test_reply_in_the_wrong_language_fails_the_run():
     with pytest.raises(ToolError, match="1 problems after its retry"):
-        await examine_draft(create_examiner(build_objection()), "ko")
+        await examine_draft(create_review_model(build_objection()), "ko")
 
 
 async def test_support_is_not_examined_without_a_description():
-    output = await examine_draft(create_examiner(build_objection(ground="support")))
+    output = await examine_draft(create_review_model(build_objection(ground="support")))
 
     assert (output.has_description, list_objections(output, "model")) == (False, [])
 

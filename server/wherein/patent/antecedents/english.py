@@ -11,6 +11,7 @@ from wherein.patent.antecedents.mentions import BackReference, ClaimMentions
 from wherein.patent.caching import cache_in_scope
 from wherein.patent.terms.english import MODIFIER_CLASSES, Phrase, find_claim_phrases, get_span
 from wherein.patent.terms.english_words import WORDS, Token, WordClass, has_suffix
+from wherein.patent.terms.inflection import choose_article
 from wherein.patent.terms.key_index import Units
 from wherein.patent.text.spans import Span
 
@@ -20,7 +21,6 @@ MAX_CONJUNCT_COUNT = 6
 ACTION_SUFFIX = re.compile(r"(?:ing|ion|ment|ance|ence|ity|ness|al|ison|ysis)$")
 # Snowball alone keeps "transmit" and "transmission" apart.
 STEM_LENGTH = 6
-VOWEL_SOUND = re.compile(r"(?i:(?!uni|us[ea]|ut|eu|one)[aeiou]|hour)|[FHLMNRSX][A-Z]{0,2}\b")
 
 
 def find_mentions(texts: tuple[str, ...]) -> list[ClaimMentions]:
@@ -116,7 +116,7 @@ def create_reference(
 def add_article(name: str, head: Token) -> str:
     if head.word_class is WordClass.PLURAL or head.text in WORDS["mass_nouns"]:
         return name
-    return f"an {name}" if VOWEL_SOUND.match(name) else f"a {name}"
+    return f"{choose_article(name)} {name}"
 
 
 def join_lemmas(*lemmas: str) -> str:

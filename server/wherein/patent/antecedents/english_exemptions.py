@@ -11,6 +11,12 @@ OWNER = re.compile(r"(?:(?:,|,?\s(?:and|or))\s(?:the\s)?\w+){0,2}\s(?:of|thereof
 DEFINING_COMPLEMENT = re.compile(r"\sof\s(?!(?:the|said|an?|each|any|one|either|claims?)\b)[a-z]")
 # Not "portion", "section" or "projection", which name parts.
 ABSTRACT_SUFFIX = re.compile(r"(?:ing|(?<!por)(?<!ec)tion|sion|ity|ness|ship)$")
+# "the IEEE 802.11 standard", "the Hypertext Transfer Protocol", "the sequence of SEQ ID NO: 1"
+NAMED_ENTITY = re.compile(
+    r"(?:IEEE|ISO|IEC|ASTM|ANSI|JIS|3GPP)\b"
+    r"|(?:[A-Z][\w.-]*+\s){1,4}(?i:protocol|standard)\b"
+    r"|(?:[a-z]++\s){0,3}sequences?\s(?:of|(?:as\s)?(?:set\sforth|shown)\sin)\sSEQ\b"
+)
 
 
 def is_exempt(text: str, phrase: Phrase) -> bool:
@@ -18,6 +24,8 @@ def is_exempt(text: str, phrase: Phrase) -> bool:
     following = [*phrase.words, phrase.following][len(term)].text
     first_word = term[0].text.partition("-")[0]
     if first_word in WORDS["selecting_modifiers"] or first_word.endswith("most"):
+        return True
+    if NAMED_ENTITY.match(text, term[0].start):
         return True
     # "the selected one of the keys"
     if head.word_class in MODIFIER_CLASSES and following.startswith("one"):

@@ -5,28 +5,23 @@ from collections.abc import Callable
 from functools import partial
 
 from wherein.patent.citations import find_missing_figures, find_unsupplied_patent_numbers
-from wherein.patent.draft import Block, Draft, Feature
+from wherein.patent.draft import Block, Draft, Feature, number_ids
 from wherein.patent.findings import Finding, FindingCode, create_finding
 from wherein.patent.quantities.supplied import find_unsupplied_measurements
 from wherein.patent.text.folding import fold_width
-from wherein.patent.text.patterns import SPACE
 from wherein.patent.text.spans import Span
 
 
 def find_feature_name(name: str, text: str) -> Span | None:
     """Match whole Latin words, in the singular or plural, so "pin" is not found in "spindle"."""
-    characters = "".join(fold_width(name).split())
+    characters = "".join(fold_width(name).replace("-", " ").split())
     if not characters:
         return None
     not_inside_word = "(?!(?<=[a-z])[a-z])"
-    phrase = SPACE.join(map(re.escape, characters))
+    phrase = r"[\s-]*+".join(map(re.escape, characters))
     pattern = f"{not_inside_word}{phrase}(?:e?s)?{not_inside_word}"
     match = re.search(pattern, fold_width(text), re.IGNORECASE)
     return Span(*match.span()) if match else None
-
-
-def number_claims(draft: Draft) -> dict[str, int]:
-    return {claim.id: number for number, claim in enumerate(draft.claims, start=1)}
 
 
 def find_first_recitation(feature: Feature, draft: Draft) -> tuple[Block, Span] | None:
@@ -40,7 +35,7 @@ def find_first_recitation(feature: Feature, draft: Draft) -> tuple[Block, Span] 
 
 def check_added_features(draft: Draft) -> list[Finding]:
     """Report each feature without a quote once, where the draft first recites it."""
-    claim_numbers = number_claims(draft)
+    claim_numbers = number_ids(draft.claim_ids)
     findings = {}
     for feature in draft.features:
         if feature.quote is None and (recitation := find_first_recitation(feature, draft)):
@@ -57,7 +52,7 @@ def check_added_features(draft: Draft) -> list[Finding]:
 def check_blocks(
     draft: Draft, code: FindingCode, find_spans: Callable[[str], list[Span]], **params: str | int
 ) -> list[Finding]:
-    claim_numbers = number_claims(draft)
+    claim_numbers = number_ids(draft.claim_ids)
     return [
         create_finding(code, block, span, claim_numbers.get(block.id), **params)
         for block in draft.blocks

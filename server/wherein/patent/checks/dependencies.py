@@ -17,13 +17,11 @@ from wherein.patent.offices import OFFICE_RULES, NestingBan, Office, OfficeRules
 Violation = tuple[FindingCode, dict[str, str | int]]
 
 
-def is_conjunctive(reference: ClaimReference, rules: OfficeRules) -> bool:
+def violates_alternative_form(reference: ClaimReference, rules: OfficeRules) -> bool:
     if rules.allows_conjunctive_references or reference.selector:
         return False
-    if Connector.AND in reference.connectors:
-        return True
     is_bare = bool(reference.connectors) and Connector.OR not in reference.connectors
-    return is_bare and not rules.allows_bare_ranges
+    return reference.is_conjunctive or (is_bare and not rules.allows_bare_ranges)
 
 
 def find_violations(
@@ -41,7 +39,7 @@ def find_violations(
     is_unnumbered = reference.kind is not ReferenceKind.NUMBERED
     if is_unnumbered and not (rules.allows_unnumbered_references and numbers):
         yield FindingCode.UNNUMBERED_REFERENCE, {"office": office}
-    if is_conjunctive(reference, rules):
+    if violates_alternative_form(reference, rules):
         yield FindingCode.CONJUNCTIVE_DEPENDENCY, {"office": office}
 
 

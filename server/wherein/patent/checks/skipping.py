@@ -43,7 +43,7 @@ def list_skipped_checks(
     application: Application, language: Language, office: Office, missing_inputs: set[SkipReason]
 ) -> list[SkippedCheck]:
     """`missing_inputs` has the reasons that do not follow from `application`."""
-    holds = {
+    is_reason_active = {
         SkipReason.NO_CLAIMS: not application.claims,
         SkipReason.NO_DESCRIPTION: not application.paragraphs,
         SkipReason.NO_TITLE: application.title is None,
@@ -53,6 +53,6 @@ def list_skipped_checks(
     skipped_checks = []
     for code in list_applicable_codes(office):
         reasons = SKIP_REASONS_BY_CODE.get(code, [SkipReason.NO_CLAIMS])
-        if reason := next(filter(holds.get, reasons), None):
+        if reason := next(filter(is_reason_active.get, reasons), None):
             skipped_checks.append(SkippedCheck(code=code, reason=reason))
     return skipped_checks

@@ -14,7 +14,7 @@ from wherein.patent.claims.labels import (
 from wherein.patent.claims.parsed_claim import ParsedClaim
 from wherein.patent.claims.references import get_parent_numbers
 from wherein.patent.draft import Block
-from wherein.patent.headings import DESCRIPTION_KINDS, Part, PartKind, split_at_headings
+from wherein.patent.headings import DESCRIPTION_KINDS, Part, PartKind, split_sections
 from wherein.patent.languages import Language
 
 PARAGRAPH_LABEL = re.compile(r"^[\[【［] ?\d{4,5} ?[\]】］]", re.MULTILINE)
@@ -56,7 +56,7 @@ def parse_claims(text: str, language: Language) -> list[ParsedClaim]:
 
 
 def extract_claims(text: str, language: Language) -> ExtractedClaims:
-    parts = merge_claims_parts(split_at_headings(text, language))
+    parts = merge_claims_parts([item.part for item in split_sections(text, language).sections])
     start = find_claims_start(parts, language)
     if start is None:
         return extract_unnumbered_claims(parts, language)
@@ -92,7 +92,7 @@ def extract_unnumbered_claims(parts: list[Part], language: Language) -> Extracte
 
 
 def merge_claims_parts(parts: list[Part]) -> list[Part]:
-    """Join adjacent claims parts, since a PDF repeats their heading on every page."""
+    """Join adjacent claims parts, as under "CLAIMS" and "What is claimed is"."""
     merged_parts = []
     for kind, group in groupby(parts, key=lambda part: part.kind):
         if kind is PartKind.CLAIMS:

@@ -62,6 +62,11 @@ class ClaimReference:
         return {cited.connector for cited in self.cited_numbers if cited.connector}
 
     @property
+    def is_conjunctive(self) -> bool:
+        """True for "claims 1 and 2", but not for "one of claims 1 and 2"."""
+        return Connector.AND in self.connectors and not self.selector
+
+    @property
     def numbers(self) -> list[int]:
         """The cited numbers in ascending order, with ranges expanded. Empty unless NUMBERED."""
         return expand_numbers(self.cited_numbers)

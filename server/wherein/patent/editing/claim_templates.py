@@ -35,36 +35,39 @@ CLAIM_STYLES = {
         prefix="The {subject} of {reference}, wherein ",
         suffix=".",
         dependent_subject=(
-            r"^The ([^,:;]+?),? (?:of|according to|as \w+ in) (?:any|one|either|claim|the prec)"
+            r"^The ((?:[^,:;]|,\d)+?),?"
+            r" (?:of|according to|as \w+ in) (?:any|one|either|claim|the prec)"
         ),
         independent_subject=(
-            r"^An? ([^,:;.]+?)(?:[,:;.]|$| (?:for|of|comprising|having|including|with|that)\b)"
+            r"^(?:An? |(?=One or more |Use ))([^:;\n]+?)(?:[,.](?!\d)|[:;\n]|$"
+            r"| (?:for|of|with|that|which|comprising|consisting|having|including|containing"
+            r"|storing|\w+ed (?:to|by|in|on|for|from|with))\b)"
         ),
     ),
     Language.ZH_HANS: ClaimStyle(
         prefix="根据{reference}所述的{subject}，其特征在于，",
         suffix="。",
         dependent_subject=r"^(?:根据|如|按照)[^，,]*?所述的?([^，,：。]+)",
-        independent_subject=r"^一种(?:[^，,：。]*的)?([^，,：。]+)",
+        independent_subject=r"^一种(?:[^，,：。]*(?<!目)的)?([^，,：。]+)",
     ),
     Language.ZH_HANT: ClaimStyle(
         prefix="如{reference}所述之{subject}，其中",
         suffix="。",
         dependent_subject=r"^(?:如|根據|依據)[^，,]*?[之的]([^，,：。]+)",
-        independent_subject=r"^一種(?:[^，,：。]*[之的])?([^，,：。]+)",
+        independent_subject=r"^一種(?:[^，,：。]*(?<!目)[之的])?([^，,：。]+)",
     ),
     Language.KO: ClaimStyle(
         prefix="{reference}에 있어서,\n",
         suffix=", {subject}.",
-        dependent_subject=r"(?s).*(?:[,\n]|[는된한진용]\s)\s*([^,.\n]+)\.?$",
-        independent_subject=r"(?s).*(?:[,\n]|[는된한진용]\s)\s*([^,.\n]+)\.?$",
+        dependent_subject=r"(?s).*(?:[,\n]|(?:[는된한용]|[어가]진)\s)\s*([^,.\n]+)\.?$",
+        independent_subject=r"(?s).*(?:[,\n]|(?:[는된한용]|[어가]진)\s)\s*([^,.\n]+)\.?$",
         is_subject_last=True,
     ),
     Language.JA: ClaimStyle(
         prefix="",
         suffix="、{reference}に記載の{subject}。",
         dependent_subject=r"記載の([^、，。]+)。?$",
-        independent_subject=r"(?s).*(?:[、，\n]|備える|する|含む|備えた|なる|用の)([^、，。\n]+)。?$",
+        independent_subject=r"(?s).*(?:[、，\n]|含む|[えすなれあせい]る|[えれし]た|用の|ための)([^、，。\n]+)。?$",
         is_subject_last=True,
     ),
 }
@@ -87,7 +90,13 @@ def find_subject(draft: Draft, graph: ClaimGraph, number: int) -> str:
         if subject := match_subject(style.dependent_subject, text, style):
             return subject
     text = draft.claims[number - 1].text
-    return match_subject(style.independent_subject, text, style) or draft.title.text
+    subject = match_subject(style.independent_subject, text, style) or draft.title.text
+    # "One or more media" has no article before it.
+    return (
+        subject[:1].lower() + subject[1:]
+        if text.isascii() and text.startswith(subject)
+        else subject
+    )
 
 
 def build_dependent_template(draft: Draft, graph: ClaimGraph, parent_number: int) -> ClaimTemplate:

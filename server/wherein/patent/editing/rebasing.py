@@ -3,9 +3,9 @@
 from collections.abc import Mapping, Sequence
 
 from wherein.patent.citations import find_patent_numbers
-from wherein.patent.claims.references import ClaimReference, Connector, find_claim_references
+from wherein.patent.claims.references import ClaimReference, find_claim_references
 from wherein.patent.claims.renumbering import renumber_references
-from wherein.patent.draft import Block, Draft
+from wherein.patent.draft import Block, Draft, number_ids
 from wherein.patent.editing.blocks import index_blocks
 from wherein.patent.languages import Language
 from wherein.patent.text.spans import replace_spans
@@ -18,10 +18,6 @@ DELETED_CLAIM_PLACEHOLDERS = {
     Language.KO: "[삭제된 청구항]",
     Language.JA: "［削除された請求項］",
 }
-
-
-def number_ids(ids: Sequence[str]) -> dict[str, int]:
-    return {block_id: number for number, block_id in enumerate(ids, start=1)}
 
 
 class Rebaser:
@@ -114,8 +110,7 @@ class Rebaser:
         index = 0
         for reference in find_claim_references(text, self.language):
             numbers = list(reference.resolve_numbers(claim_number))
-            is_conjunctive = Connector.AND in reference.connectors and not reference.selector
-            tokens += [text[index : reference.span.start], numbers, is_conjunctive]
+            tokens += [text[index : reference.span.start], numbers, reference.is_conjunctive]
             index = reference.span.end
         return [*tokens, text[index:]]
 

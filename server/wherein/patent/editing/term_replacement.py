@@ -13,10 +13,11 @@ from wherein.patent.editing.blocks import replace_draft_texts
 from wherein.patent.editing.errors import EditError, EditErrorCode
 from wherein.patent.editing.term_matching import find_substitutions
 from wherein.patent.findings import compute_content_id
+from wherein.patent.text.folding import fold_characters
+from wherein.patent.text.scripts import HAN
 from wherein.patent.text.spans import Span, replace_spans
 
 CONTEXT_LENGTH = 36
-HAN_CHARACTER = re.compile(r"[\u3400-\u9fff]")
 
 
 class TermMatch(Schema):
@@ -47,7 +48,7 @@ class Occurrence:
 
 def list_enclosing_terms(draft: Draft, term: str) -> list[str]:
     """Han text has no word boundaries, so the draft's term list stands in for them."""
-    if not HAN_CHARACTER.search(term):
+    if not HAN.search(term):
         return []
     return [known.name for known in draft.terms if term in known.name and term != known.name]
 
@@ -94,18 +95,20 @@ def describe_occurrence(occurrence: Occurrence) -> TermMatch:
 
 @open_cache_scope()
 def list_term_matches(draft: Draft, term: str, replacement: str) -> list[TermMatch]:
-    return [describe_occurrence(found) for found in find_occurrences(draft, term, replacement)]
+    return [describe_occurrence(item) for item in find_occurrences(draft, term, replacement)]
 
 
 def rename_terms_and_features(draft: Draft, term: str, replacement: str) -> Draft:
     """Rename what the text no longer names, so that an AI addition stays marked."""
-    claim_text = "\n".join(claim.text for claim in draft.claims).casefold()
-    draft_text = "\n".join(block.text for block in draft.blocks).casefold()
+    claim_text = fold_characters("\n".join(claim.text for claim in draft.claims))
+    draft_text = fold_characters("\n".join(block.text for block in draft.blocks))
 
     def update_name(name: str) -> dict[str, str]:
         substitutions = find_substitutions(name, term, replacement, draft.language)
-        new_name = replace_spans(name, list(substitutions))
-        is_renamed = name.casefold() not in claim_text and new_name.casefold() in draft_text
+        new_name = replace_spans(name, substitutions)
+        is_renamed = (
+            fold_characters(name) not in claim_text and fold_characters(new_name) in draft_text
+        )
         return {"name": new_name if is_renamed else name}
 
     terms = [known.model_copy(update=update_name(known.name)) for known in draft.terms]
@@ -120,15 +123,15 @@ def replace_term(
     """Without `match_ids`, replace every match that is not inside another term."""
     occurrences = find_occurrences(draft, term, replacement)
     if match_ids is None:
-        selected = [found for found in occurrences if not found.is_inside_other_term]
+        selected = [item for item in occurrences if not item.is_inside_other_term]
     else:
         selected_ids = set(match_ids)
-        selected = [found for found in occurrences if found.id in selected_ids]
+        selected = [item for item in occurrences if item.id in selected_ids]
         if len(selected) < len(selected_ids):
             message = f"only {len(selected)} of {len(selected_ids)} match_ids still exist"
             raise EditError(EditErrorCode.DOCUMENT_CHANGED, message)
     replacements = defaultdict(list)
-    for found in selected:
-        replacements[found.block.id].append((found.span, found.replacement))
+    for item in selected:
+        replacements[item.block.id].append((item.span, item.replacement))
     texts = {block.id: replace_spans(block.text, replacements[block.id]) for block in draft.blocks}
     return rename_terms_and_features(replace_draft_texts(draft, texts), term, replacement)

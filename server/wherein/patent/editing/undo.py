@@ -7,11 +7,11 @@ state. What both the operation and a later edit changed is a conflict, which ref
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from wherein.patent.draft import Claim, Draft, Feature, Section
+from wherein.patent.draft import Claim, Draft, Feature, Section, number_ids
 from wherein.patent.editing.blocks import BlockT, index_blocks, replace_draft_texts
 from wherein.patent.editing.dependencies import ClaimGraph
 from wherein.patent.editing.errors import EditError, EditErrorCode
-from wherein.patent.editing.rebasing import Rebaser, find_changed_ids, number_ids
+from wherein.patent.editing.rebasing import Rebaser, find_changed_ids
 
 
 class UndoConflictError(EditError):
@@ -28,7 +28,7 @@ class History(NamedTuple):
 def undo_operation(history: History, typed_text: str | None = None) -> Draft:
     """`typed_text` is what the requester typed into an inserted block; the undo may remove it."""
     merged = merge_structure(history)
-    check_removed_blocks(history, merged, typed_text)
+    validate_removed_blocks(history, merged, typed_text)
     reverted_ids = find_reverted_ids(history, merged)
     kept_ids = index_blocks(merged).keys() - reverted_ids
     texts = rebase_blocks(history.before, reverted_ids, merged)
@@ -116,7 +116,7 @@ def merge_structure(history: History) -> Draft:
     return merged
 
 
-def check_removed_blocks(history: History, merged: Draft, typed_text: str | None) -> None:
+def validate_removed_blocks(history: History, merged: Draft, typed_text: str | None) -> None:
     current_blocks = index_blocks(history.current)
     removed_ids = current_blocks.keys() - index_blocks(merged).keys()
     for block_id in removed_ids & find_changed_ids(history.after, history.current):

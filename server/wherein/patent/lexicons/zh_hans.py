@@ -16,7 +16,8 @@ DOCUMENT_NAME = match_cjk_words("权利要求书, 说明书, 说明书附图, �
 
 LEXICON = Lexicon(
     references=ReferencePatterns(
-        keyword=rf"{CLAIM}(?:{SPACE}第)?",
+        # 如权1 abbreviates 如权利要求1.
+        keyword=rf"{CLAIM}(?:{SPACE}第)?|权(?<=[如据]权)",
         number_prefix="第",
         number_suffix="项",
         range_connector=match_cjk_words("至, 到"),

@@ -14,7 +14,8 @@ PRECEDING = match_cjk_words("前述, 上述, 以上, 前面, 先前")
 
 LEXICON = Lexicon(
     references=ReferencePatterns(
-        keyword=rf"{CLAIM}(?:{SPACE}第)?",
+        # 如第1項 may open a claim without the noun.
+        keyword=rf"{CLAIM}(?:{SPACE}第)?|第(?<=\A如第)",
         number_prefix="第",
         number_suffix="項",
         range_connector=match_cjk_words("至, 到"),

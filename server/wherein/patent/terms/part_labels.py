@@ -74,7 +74,8 @@ def compile_numeral_list(language: Language) -> re.Pattern[str]:
     # "2 to 5 mm", but not "the pin 112, 5 mm long".
     rest_of_range = rf"\s?(?![,、]){separator}[0-9.]{{1,8}}{unit}"
     return re.compile(
-        rf"(?=[1-9])(?<![0-9A-Za-z.=×/-]){numeral}(?!{rest_of_range})(?:{separator}{numeral}){{0,9}}"
+        rf"(?=[1-9])(?<![0-9A-Za-z.=×*^+/-]){numeral}(?!{rest_of_range})"
+        rf"(?:{separator}{numeral}){{0,9}}"
     )
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
-from wherein.patent.claims.references import ClaimReference, Connector, find_claim_references
+from wherein.patent.claims.references import ClaimReference, find_claim_references
 from wherein.patent.translation import Direction, Segment, SegmentKind
 from wherein.patent.translation_checks.findings import (
     SegmentFinding,
@@ -19,7 +19,6 @@ class SegmentReferences(NamedTuple):
 
 class Dependency(NamedTuple):
     parent_numbers: set[int]
-    # True for "claims 1 and 2", but not for "one of claims 1 and 2".
     is_conjunctive: bool
 
 
@@ -34,7 +33,7 @@ def find_segment_references(segment: Segment, direction: Direction) -> SegmentRe
 def resolve_dependency(references: Sequence[ClaimReference], claim_number: int) -> Dependency:
     return Dependency(
         {number for item in references for number in item.resolve_numbers(claim_number)},
-        any(Connector.AND in item.connectors and not item.selector for item in references),
+        any(item.is_conjunctive for item in references),
     )
 
 

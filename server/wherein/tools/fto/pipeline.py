@@ -24,7 +24,7 @@ MAX_REQUEST_COUNT = 3
 
 
 @dataclass(frozen=True)
-class Material:
+class FtoSource:
     """What every request of a run reads."""
 
     product_description: str
@@ -44,17 +44,17 @@ class Material:
         return "\n".join([self.product_description, *patent_texts])
 
 
-async def list_elements(context: ToolContext, material: Material) -> dict[int, ProductElement]:
-    check_reply = create_reply_check(material.text, context.output_language)
-    reply = await generate_reply(context, ELEMENTS_PROMPT, material.data, find_problems=check_reply)
+async def list_elements(context: ToolContext, source: FtoSource) -> dict[int, ProductElement]:
+    check_reply = create_reply_check(source.text, context.output_language)
+    reply = await generate_reply(context, ELEMENTS_PROMPT, source.data, find_problems=check_reply)
     return dict(enumerate(reply.elements, start=1))
 
 
 async def assess_elements(
-    context: ToolContext, material: Material, elements: dict[int, ProductElement]
+    context: ToolContext, source: FtoSource, elements: dict[int, ProductElement]
 ) -> list[Assessment]:
     check_reply = create_reply_check(
-        material.text, context.output_language, excluded_fields=("quotes", "search_terms")
+        source.text, context.output_language, excluded_fields=("quotes", "search_terms")
     )
     numbered_elements = [
         {"elementNumber": number, **element.model_dump()} for number, element in elements.items()
@@ -62,8 +62,8 @@ async def assess_elements(
     reply = await generate_reply(
         context,
         ASSESSMENTS_PROMPT,
-        material.data | {"elements": numbered_elements},
-        variables={"has_patents": bool(material.patents)},
+        source.data | {"elements": numbered_elements},
+        variables={"has_patents": bool(source.patents)},
         find_problems=lambda reply: (
             find_unassessed_elements(reply, [*elements]) + check_reply(reply)
         ),
@@ -80,14 +80,14 @@ def split_elements(elements: dict[int, ProductElement]) -> list[dict[int, Produc
 async def run_fto(tool_input: FtoInput, context: ToolContext) -> FtoOutput:
     patents = await asyncio.to_thread(read_patents, tool_input, context.sources)
     # A bare number is withheld, because the model would describe that patent from memory.
-    material = Material(
+    source = FtoSource(
         tool_input.product_description, [patent for patent in patents if patent.has_text]
     )
-    elements = await list_elements(context, material)
+    elements = await list_elements(context, source)
     groups = await run_stage(
         context,
         Stage.WRITING,
-        [assess_elements(context, material, group) for group in split_elements(elements)],
+        [assess_elements(context, source, group) for group in split_elements(elements)],
     )
     await context.report_progress(Progress(stage=Stage.CHECKING))
     assessments = [assessment for group in groups for assessment in group]

@@ -1,5 +1,6 @@
 from wherein.core.errors import ApiError
 from wherein.core.limits import MAX_RUN_TEXT_LENGTH
+from wherein.core.text_length import validate_text_length
 from wherein.patent.claims.parser import parse_claims, parse_draft_claims
 from wherein.patent.draft import Draft
 from wherein.patent.text.scripts import detect_language
@@ -19,9 +20,7 @@ def validate_source_count(tool_input: MockExamInput, sources: Sources) -> None:
 def validate_draft_length(draft: Draft) -> None:
     """A document may be edited past the limit on a run's text."""
     length = sum(len(block.text) for block in draft.blocks)
-    if length > MAX_RUN_TEXT_LENGTH:
-        message = f"draft must be at most {MAX_RUN_TEXT_LENGTH} characters, got {length}"
-        raise ApiError(422, "text_too_long", message, limit=MAX_RUN_TEXT_LENGTH, length=length)
+    validate_text_length(length, MAX_RUN_TEXT_LENGTH)
 
 
 def validate_mock_exam(tool_input: MockExamInput, sources: Sources) -> None:

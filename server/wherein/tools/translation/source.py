@@ -2,6 +2,7 @@
 
 from wherein.core.errors import ApiError
 from wherein.core.limits import MAX_TRANSLATION_LENGTH
+from wherein.core.text_length import validate_text_length
 from wherein.patent.languages import Language
 from wherein.patent.text.folding import INVISIBLE_CHARACTER
 from wherein.patent.text.length import count_words
@@ -49,9 +50,7 @@ def validate_translation(
     if not INVISIBLE_CHARACTER.sub("", text).strip():
         raise ApiError(422, "source_text_missing", "sourceText and the attachments have no text")
     length = count_source_characters(tool_input, sources)
-    if length > MAX_TRANSLATION_LENGTH:
-        message = f"source text must be at most {MAX_TRANSLATION_LENGTH} characters, got {length}"
-        raise ApiError(422, "text_too_long", message, limit=MAX_TRANSLATION_LENGTH, length=length)
+    validate_text_length(length, MAX_TRANSLATION_LENGTH)
     if is_already_translated(text, Direction(tool_input.source_language, target_language)):
         message = f"source text is already in outputLanguage {target_language}"
         raise ApiError(422, "already_in_target_language", message)

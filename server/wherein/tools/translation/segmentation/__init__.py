@@ -2,13 +2,12 @@
 
 from collections.abc import Iterator, Sequence
 
-from wherein.patent.headings import Part, PartKind
+from wherein.patent.headings import Part, PartKind, split_sections
 from wherein.patent.languages import Language
 from wherein.patent.translation import Segment, SegmentKind
 from wherein.tools.translation.segmentation.claims import split_claims
 from wherein.tools.translation.segmentation.paragraphs import split_paragraphs
 from wherein.tools.translation.segmentation.passage import Passage
-from wherein.tools.translation.segmentation.sections import split_sections
 from wherein.tools.translation.segmentation.sizing import merge_short_passages, split_long_passage
 from wherein.tools.translation.segmentation.wrapping import find_margin_width, unwrap_lines
 
