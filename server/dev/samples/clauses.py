@@ -1,4 +1,4 @@
-"""Picks real passages of a user's text, so that the quotes in a sample reply verify."""
+"""Selects real passages of a user's text, so that the quotes in a sample reply verify."""
 
 import re
 

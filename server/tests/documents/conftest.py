@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.documents import open_document
-from tests.support.editing import build_draft
+from tests.support.drafts import build_draft
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import update
 
 from tests.support.documents import read_error
-from tests.support.editing import build_draft
+from tests.support.drafts import build_draft
 from wherein.documents import revisions
 from wherein.models.documents import Document
 

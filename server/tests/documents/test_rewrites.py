@@ -8,7 +8,7 @@ from dev.language_model import FakeModelMode
 from dev.samples.invention import SAMPLE_DESCRIPTIONS
 from tests.support.accounts import build_drafting_input, read_json
 from tests.support.documents import Device, read_error
-from tests.support.editing import build_draft, list_ids, list_texts
+from tests.support.drafts import build_draft, list_ids, list_texts
 from tests.support.models import ScriptedModel
 from wherein.core.clock import get_current_time
 from wherein.models.documents import Rewrite

@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.accounts import read_json
 from tests.support.documents import open_document, read_error
-from tests.support.editing import build_draft
+from tests.support.drafts import build_draft
 from wherein.core.limits import MAX_BLOCK_LENGTH, MAX_EDITED_CLAIM_COUNT
 from wherein.patent.translation import Segment, Translation
 

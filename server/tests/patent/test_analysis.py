@@ -2,8 +2,9 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from tests.support.drafts import build_draft
 from wherein.patent.analysis import analyze_draft
-from wherein.patent.draft import Block, Claim, Draft, Feature, Section, SectionKind
+from wherein.patent.draft import Feature
 from wherein.patent.languages import Language
 
 CLAIMS = [
@@ -18,33 +19,22 @@ PARAGRAPHS = [
 ]
 
 
-def create_draft(claims=CLAIMS, paragraphs=PARAGRAPHS, language=Language.EN):
-    background = Block(id="background", text="A known arm has a boom and a hinge.")
-    blocks = [Block(id=f"p{number}", text=text) for number, text in enumerate(paragraphs, 1)]
-    return Draft(
-        language=language,
-        title=Block(id="title", text="Folding arm"),
-        abstract=Block(id="abstract", text="An arm folds."),
-        claims=[
-            Claim(id=f"c{number}", text=text, feature_ids=[f"f{number}"])
-            for number, text in enumerate(claims, 1)
-        ],
-        sections=[
-            Section(kind=SectionKind.BACKGROUND, paragraphs=[background]),
-            Section(kind=SectionKind.DETAILED_DESCRIPTION, paragraphs=blocks),
-        ],
-        terms=[],
+def build_arm_draft(claims=CLAIMS, paragraphs=PARAGRAPHS, language=Language.EN):
+    return build_draft(
+        claims,
+        paragraphs,
+        language,
+        background="A known arm has a boom and a hinge.",
+        feature_ids={1: ["f1"], 2: ["f2"]},
         features=[
             Feature(id="f1", name="sleeve", quote="A sleeve slides over the hinge."),
             Feature(id="f2", name="tapered bore", quote=None),
         ],
-        figures=[],
-        questions=[],
     )
 
 
 def test_introduced_terms_list_own_terms_before_inherited_ones():
-    claim = analyze_draft(create_draft(), None).claims[1]
+    claim = analyze_draft(build_arm_draft(), None).claims[1]
 
     assert claim.introduced_terms == [
         "the tapered bore",
@@ -56,7 +46,7 @@ def test_introduced_terms_list_own_terms_before_inherited_ones():
 
 
 def test_introduced_terms_omit_a_term_that_only_one_parent_has():
-    claim = analyze_draft(create_draft(), None).claims[2]
+    claim = analyze_draft(build_arm_draft(), None).claims[2]
 
     assert claim.introduced_terms == ["the arm", "the boom", "the hinge", "the sleeve"]
 
@@ -71,25 +61,25 @@ def test_introduced_terms_omit_a_term_that_only_one_parent_has():
     ],
 )
 def test_introduced_terms_have_the_marker_of_the_language(language, claim, terms):
-    analysis = analyze_draft(create_draft([claim], language=language), None)
+    analysis = analyze_draft(build_arm_draft([claim], language=language), None)
 
     assert analysis.claims[0].introduced_terms == terms
 
 
 def test_claim_links_to_the_paragraphs_about_the_terms_that_it_adds():
-    analysis = analyze_draft(create_draft(), None)
+    analysis = analyze_draft(build_arm_draft(), None)
 
     assert [claim.paragraph_ids for claim in analysis.claims] == [["p1"], ["p2"], ["p3"]]
 
 
 def test_paragraph_links_back_to_its_claims():
-    analysis = analyze_draft(create_draft(), None)
+    analysis = analyze_draft(build_arm_draft(), None)
 
     assert [paragraph.claim_numbers for paragraph in analysis.paragraphs] == [[], [1], [2], [3]]
 
 
 def test_quotes_omit_added_and_unknown_features():
-    analysis = analyze_draft(create_draft(), None)
+    analysis = analyze_draft(build_arm_draft(), None)
 
     assert [claim.quotes for claim in analysis.claims] == [
         ["A sleeve slides over the hinge."],
@@ -99,7 +89,7 @@ def test_quotes_omit_added_and_unknown_features():
 
 
 def test_paragraph_labels_continue_across_sections():
-    analysis = analyze_draft(create_draft(paragraphs=["本文。"], language=Language.JA), None)
+    analysis = analyze_draft(build_arm_draft(paragraphs=["本文。"], language=Language.JA), None)
 
     assert [paragraph.label for paragraph in analysis.paragraphs] == [
         "【０００１】",
@@ -108,20 +98,20 @@ def test_paragraph_labels_continue_across_sections():
 
 
 def test_sections_have_the_headings_of_the_office():
-    analysis = analyze_draft(create_draft(language=Language.ZH_HANS), None)
+    analysis = analyze_draft(build_arm_draft(language=Language.ZH_HANS), None)
 
     assert [section.heading for section in analysis.sections] == ["背景技术", "具体实施方式"]
 
 
 def test_numeral_ranges_count_utf16_units():
-    analysis = analyze_draft(create_draft(paragraphs=["𝛼 is the pin 12."]), None)
+    analysis = analyze_draft(build_arm_draft(paragraphs=["𝛼 is the pin 12."]), None)
 
     [numeral_range] = analysis.paragraphs[1].numeral_ranges
     assert (numeral_range.start, numeral_range.end) == (14, 16)
 
 
 def test_word_count_covers_every_block():
-    assert analyze_draft(create_draft(["An arm."], ["It folds."]), None).word_count == 18
+    assert analyze_draft(build_arm_draft(["An arm."], ["It folds."]), None).word_count == 18
 
 
 FRAGMENTS = [
@@ -133,7 +123,7 @@ FRAGMENTS = [
 @settings(deadline=None)
 @given(st.lists(st.sampled_from(FRAGMENTS)).map("".join), st.sampled_from(Language))
 def test_every_span_selects_its_excerpt_in_arbitrary_text(text, language):
-    draft = create_draft([text], [text], language)
+    draft = build_arm_draft([text], [text], language)
     encoded_texts = {block.id: block.text.encode("utf-16-le") for block in draft.blocks}
 
     for finding in analyze_draft(draft, None).findings:

@@ -113,3 +113,15 @@ def test_suggestion_has_the_fitting_article(term, suggestion):
     [finding] = check_claim(f"An arm for the {term}.")
 
     assert finding.params == {"term": term, "suggestion": suggestion}
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "the IEEE 802.11 standard",
+        "the File Transfer Protocol",
+        "the nucleic acid sequence of SEQ ID NO: 1",
+    ],
+)
+def test_standard_or_listed_sequence_needs_no_antecedent(name):
+    assert find_excerpts(f"A method comprising using {name}.") == []

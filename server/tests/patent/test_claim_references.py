@@ -19,6 +19,8 @@ def get_parents(text, language="en", claim_number=5):
         ("en", "The lamp of any preceding claim", [1, 2, 3, 4]),
         ("en", "The lamp of any of the preceding claims 2 to 3", [2, 3]),
         ("en", "The lamp of the previous claim", [4]),
+        ("zh-Hans", "如权2所述的灯，其加权3次", [2]),
+        ("zh-Hant", "如第2項所述之燈", [2]),
         ("en", "The lamp of claim\n2 or\n3", [2, 3]),
         ("en", "The lamp of claim I, wherein", [1]),
         ("zh-Hans", "根据权利要求1、2或4所述的灯", [1, 2, 4]),

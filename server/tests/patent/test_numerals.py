@@ -78,3 +78,7 @@ def test_measurements_counts_and_figure_numbers_are_not_numerals(language, text,
     labels = find_part_labels(text, Language(language))
 
     assert [text[start:end] for label in labels for start, end in label.numeral_spans] == numerals
+
+
+def test_exponent_is_not_a_reference_numeral():
+    assert check_paragraph("en", "The cost is n^2 and the delay is k^2.") == []

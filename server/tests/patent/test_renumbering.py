@@ -2,7 +2,7 @@ import random
 
 import pytest
 
-from wherein.patent.checks.dependencies import is_conjunctive
+from wherein.patent.checks.dependencies import violates_alternative_form
 from wherein.patent.claims.references import find_claim_references, get_parent_numbers
 from wherein.patent.claims.renumbering import renumber_references
 from wherein.patent.languages import Language
@@ -73,7 +73,7 @@ def test_rewritten_reference_cites_the_mapped_numbers(language):
 def test_rewritten_reference_stays_one_alternative_phrase(language):
     for text, _ in generate_rewrites(language):
         [reference] = find_claim_references(text, language)
-        assert not is_conjunctive(reference, OFFICE_RULES[Office.US]), text
+        assert not violates_alternative_form(reference, OFFICE_RULES[Office.US]), text
 
 
 @pytest.mark.parametrize(

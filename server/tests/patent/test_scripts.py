@@ -36,3 +36,22 @@ def test_title_in_shared_characters_is_accepted(title, language):
 )
 def test_counts_words_or_characters(text, language, expected):
     assert count_words(text, Language(language)) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "language"),
+    [
+        ("SiC MOSFET", "ja"),
+        ("非水電解質二次電池用正極活物質及び非水電解質二次電池", "ja"),
+        ("吡唑衍生物", "zh-Hant"),
+        ("噁唑衍生物", "zh-Hans"),
+        ("The phrase “在适当的时机向所述客户端推送” is unclear.", "en"),
+    ],
+)
+def test_acronyms_chemical_names_and_quotations_do_not_change_the_language(text, language):
+    assert is_written_in(text, Language(language))
+
+
+@pytest.mark.parametrize("text", ["FOLDING ARM", "“The arm folds.”"])
+def test_english_in_capitals_or_quotation_marks_is_not_japanese(text):
+    assert not is_written_in(text, Language.JA)

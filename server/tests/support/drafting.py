@@ -1,9 +1,7 @@
 """Runs the drafting pipeline without the API, and scripts faults into its replies."""
 
-import json
-
 from dev.samples.invention import SAMPLE_DESCRIPTIONS
-from tests.support.models import ScriptedModel, is_retry
+from tests.support.models import ScriptedModel, is_retry, read_request_data
 from wherein.patent.checks import check_draft
 from wherein.patent.languages import Language
 from wherein.tools.context import Sources, ToolContext, ignore_progress
@@ -17,10 +15,6 @@ async def write_draft(
     defaults = {"tool": "drafting", "description": SAMPLE_DESCRIPTIONS[language], "claim_count": 5}
     context = ToolContext(model or ScriptedModel(), language, Sources(attachments), report_progress)
     return (await run_drafting(DraftingInput(**defaults | fields), context)).draft
-
-
-def read_data(request):
-    return json.loads(request.messages[1].text)
 
 
 def list_findings(draft):
@@ -51,7 +45,7 @@ def replace_part(part, paragraphs, retry_paragraphs=None):
 
     def transform(reply, request):
         replacement = retry_paragraphs if is_retry(request) else paragraphs
-        if read_data(request)["part"] == part and replacement is not None:
+        if read_request_data(request)["part"] == part and replacement is not None:
             reply["paragraphs"] = replacement
 
     return transform

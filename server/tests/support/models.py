@@ -30,3 +30,7 @@ class ScriptedModel(FakeLanguageModel):
 
 def is_retry(request):
     return len(request.messages) > 2
+
+
+def read_request_data(request):
+    return json.loads(request.messages[1].text)

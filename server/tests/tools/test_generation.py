@@ -105,3 +105,9 @@ def test_strict_schema_inlines_references_and_requires_every_property():
         "required": ["count", "note"],
         "additionalProperties": False,
     }
+
+
+async def test_extra_key_in_a_reply_is_ignored():
+    reply = await request_count(QueuedModel('{"partCount": 2, "notes": "Two parts."}'))
+
+    assert reply.part_count == 2

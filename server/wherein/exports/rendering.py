@@ -2,15 +2,13 @@
 
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
-from functools import partial
 from typing import NamedTuple
 from uuid import UUID
 
 from wherein.core.clock import get_current_time
-from wherein.exports.disclaimers import DISCLAIMERS
 from wherein.exports.filenames import build_filename
+from wherein.exports.localization import get_disclaimer, get_export_title
 from wherein.exports.schemas import ExportFormat, ExportPart
-from wherein.exports.titles import get_export_title
 from wherein.patent.checks import check_draft
 from wherein.patent.draft import Draft
 from wherein.patent.export.application import (
@@ -31,8 +29,7 @@ from wherein.tools.discovery.export import format_discovery
 from wherein.tools.discovery.schemas import DiscoveryOutput
 from wherein.tools.fto.export import format_fto
 from wherein.tools.fto.schemas import FtoOutput
-from wherein.tools.mock_exam.export import LOCALES as FINDING_LOCALES
-from wherein.tools.mock_exam.export import format_finding, format_mock_exam
+from wherein.tools.mock_exam.export import format_mock_exam
 from wherein.tools.mock_exam.schemas import MockExamOutput
 from wherein.tools.names import Tool
 from wherein.tools.strategy.export import format_strategy
@@ -91,9 +88,7 @@ def lay_out_draft(draft: Draft, source: ExportSource, part: ExportPart) -> Itera
             return lay_out_description(draft)
         case ExportPart.COUNSEL_NOTE:
             findings = check_draft(draft, source.disclosure).findings
-            locale = FINDING_LOCALES[draft.language]
-            describe = partial(format_finding, draft_language=draft.language, locale=locale)
-            return lay_out_counsel_note(draft, findings, source.dismissed_finding_ids, describe)
+            return lay_out_counsel_note(draft, findings, source.dismissed_finding_ids)
 
 
 def lay_out_content(source: ExportSource, part: ExportPart) -> Iterable[Element]:
@@ -115,7 +110,7 @@ def choose_page_format(source: ExportSource, part: ExportPart) -> PageFormat:
 def render_export(source: ExportSource, file_format: ExportFormat, part: ExportPart) -> ExportFile:
     elements = lay_out_content(source, part)
     page_format = choose_page_format(source, part)
-    disclaimer = DISCLAIMERS[source.tool][source.language]
+    disclaimer = get_disclaimer(source.tool, source.language)
     if file_format is ExportFormat.DOCX:
         content = render_word(
             elements, page_format, header=disclaimer, created_at=get_current_time()

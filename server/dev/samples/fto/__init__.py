@@ -13,7 +13,7 @@ QUOTE_PATTERNS = {
 }
 
 
-def pick_quotes(element_number: int, patents: list[PromptData]) -> list[str]:
+def select_quotes(element_number: int, patents: list[PromptData]) -> list[str]:
     if element_number not in QUOTE_PATTERNS or not patents:
         return []
     text = patents[0]["text"]
@@ -34,7 +34,7 @@ def build_assessment(element_number: int, data: PromptData) -> PromptData:
     sample = load_sample("fto", data["outputLanguage"])["elements"][element_number - 1]
     return {
         "elementNumber": element_number,
-        "quotes": pick_quotes(element_number, data["patents"]),
+        "quotes": select_quotes(element_number, data["patents"]),
         "level": sample["level"],
         "searchTerms": sample["searchTerms"],
         **sample["compared" if data["patents"] else "ranked"],

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.editing import CLAIMS, build_draft, list_texts
+from tests.support.drafts import CLAIMS, build_draft, list_texts
 from wherein.patent.draft import Claim
 from wherein.patent.editing.claim_actions import list_claim_actions
 from wherein.patent.editing.claims import DependentAction, delete_claim, insert_claim, move_claim
@@ -136,6 +136,14 @@ def test_deletion_of_every_claim_is_refused():
             "一种用于无人机的折叠机臂，包括臂杆。",
             "根据权利要求1所述的折叠机臂，其特征在于，|。",
         ),
+        (
+            "en",
+            "A 1,3-diol blend consisting of diols.",
+            "The 1,3-diol blend of claim 1, wherein |.",
+        ),
+        ("en", "One or more media storing code.", "The one or more media of claim 1, wherein |."),
+        ("ja", "式（１）で表される化合物。", "|、請求項１に記載の化合物。"),
+        ("ko", "센서를 포함하는 엔진 제어 장치.", "제1항에 있어서,\n|, 엔진 제어 장치."),
         ("zh-Hant", "一種折疊機臂，包含一臂桿。", "如請求項1所述之折疊機臂，其中|。"),
         ("ko", "붐; 및\n슬리브를 포함하는 접이식 암.", "제1항에 있어서,\n|, 접이식 암."),
         ("ja", "ブームと、\nを備える折り畳みアーム。", "|、請求項１に記載の折り畳みアーム。"),

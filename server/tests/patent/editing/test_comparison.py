@@ -1,4 +1,4 @@
-from tests.support.editing import build_draft
+from tests.support.drafts import build_draft
 from wherein.patent.editing.blocks import replace_draft_texts
 from wherein.patent.editing.claims import DependentAction, delete_claim, move_claim
 from wherein.patent.editing.comparison import ClaimRenumbering, compare_bodies

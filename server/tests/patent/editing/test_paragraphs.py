@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.editing import build_draft, list_ids
+from tests.support.drafts import build_draft, list_ids
 from wherein.patent.draft import Block
 from wherein.patent.editing.errors import EditError
 from wherein.patent.editing.ordering import Placement, Position

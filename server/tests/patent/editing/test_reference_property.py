@@ -6,7 +6,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.editing import build_draft
+from tests.support.drafts import build_draft
 from wherein.patent.claims.references import get_parent_numbers
 from wherein.patent.draft import Claim
 from wherein.patent.editing.claim_actions import list_claim_actions

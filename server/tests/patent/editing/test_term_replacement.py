@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.editing import build_draft, list_texts
+from tests.support.drafts import build_draft, list_texts
 from wherein.patent.checks import check_draft
 from wherein.patent.draft import Feature, Term
 from wherein.patent.editing.blocks import replace_draft_texts
@@ -22,6 +22,13 @@ from wherein.patent.editing.term_replacement import list_term_matches, replace_t
         ("en", "A pin and a pin-shaped end.", "pin", "axle", "An axle and an axle-shaped end."),
         ("en", "It has an axle.", "axle", "universal joint", "It has a universal joint."),
         ("en", "It has a lamp.", "lamp", "LED", "It has an LED."),
+        ("en", "A CAN bus can idle.", "CAN", "LIN", "A LIN bus can idle."),
+        ("en", "It has a tag.", "tag", "RFID tag", "It has an RFID tag."),
+        ("en", "The phase A coil.", "coil", "inductor", "The phase A inductor."),
+        ("en", "Pins hold a pin.", "Pin", "rod", "Rods hold a rod."),
+        ("en", "Two shafts.", "shaft", "axis of rotation", "Two axes of rotation."),
+        ("ja", "ＬＥＤ１０２と前記ＬＥＤ。", "LED", "光源", "光源１０２と前記光源。"),
+        ("ko", "제어모듈은 제어 모듈을", "제어 모듈", "MCU", "MCU는 MCU를"),
         ("en", "Two bodies.", "body", "assembly", "Two assemblies."),
         ("en", "The root\nsection.", "root section", "base", "The base."),
         ("en", "Pin 12 is 12.5 mm, not 112.", "12", "14", "Pin 14 is 12.5 mm, not 112."),

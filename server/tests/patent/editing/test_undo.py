@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.editing import build_draft, list_texts
+from tests.support.drafts import build_draft, list_texts
 from wherein.patent.draft import Claim, Term
 from wherein.patent.editing.blocks import replace_draft_texts
 from wherein.patent.editing.claims import DependentAction, delete_claim, insert_claim, move_claim

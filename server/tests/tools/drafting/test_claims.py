@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.drafting import list_findings, read_data, replace_claim, write_draft
-from tests.support.models import ScriptedModel
+from tests.support.drafting import list_findings, replace_claim, write_draft
+from tests.support.models import ScriptedModel, read_request_data
+from wherein.tools.drafting.normalization import normalize_claim
 
 SAMPLE_CLAIM_2 = "The folding arm of claim 1, wherein the sleeve has a tapered bore."
 WITHOUT_ANTECEDENT = "The folding arm of claim 1, wherein the magnet faces the sleeve."
@@ -16,7 +17,9 @@ async def test_fewer_than_six_claims_have_one_subject():
 
     await write_draft(model, claim_count=5)
 
-    assert [read_data(item)["claimCount"] for item in model.list_requests("drafting_claims")] == [5]
+    assert [
+        read_request_data(item)["claimCount"] for item in model.list_requests("drafting_claims")
+    ] == [5]
 
 
 async def test_invention_with_one_subject_gets_all_the_claims():
@@ -35,13 +38,13 @@ async def test_faulty_claim_is_repaired():
     draft = await write_draft(model, claim_count=3)
 
     [repair] = model.list_requests("drafting_repair")
-    assert read_data(repair)["problems"] == [
+    assert read_request_data(repair)["problems"] == [
         {"number": 2, "problem": '"the magnet" has no antecedent basis.'}
     ]
     assert draft.claims[1].text == SAMPLE_CLAIM_2
 
 
-async def test_minor_problem_that_survives_the_repair_ships_as_a_finding():
+async def test_minor_problem_that_remains_after_the_repair_is_a_finding():
     fault = replace_claim(2, text=WITHOUT_ANTECEDENT)
     model = ScriptedModel(drafting_claims=fault, drafting_repair=fault)
 
@@ -90,7 +93,7 @@ async def test_only_the_missing_claims_are_requested_again():
     draft = await write_draft(model)
 
     [repair] = model.list_requests("drafting_repair")
-    assert [problem["number"] for problem in read_data(repair)["problems"]] == [4, 5]
+    assert [problem["number"] for problem in read_request_data(repair)["problems"]] == [4, 5]
     assert "conical seat" in draft.claims[4].text
 
 
@@ -111,3 +114,9 @@ async def test_stray_claim_label_is_removed(label):
 
     assert draft.claims[1].text == SAMPLE_CLAIM_2
     assert model.list_requests("drafting_repair") == []
+
+
+def test_number_of_a_first_step_is_not_removed_as_a_claim_label():
+    text = "1) 원료를 혼합하는 단계; 및\n2) 가열하는 단계를 포함하는 방법."
+
+    assert normalize_claim(text) == text

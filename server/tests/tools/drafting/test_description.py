@@ -6,11 +6,10 @@ from dev.samples.invention import SAMPLE_DESCRIPTION
 from tests.support.drafting import (
     list_findings,
     list_section_texts,
-    read_data,
     replace_part,
     write_draft,
 )
-from tests.support.models import ScriptedModel, is_retry
+from tests.support.models import ScriptedModel, is_retry, read_request_data
 from wherein.patent.languages import Language
 from wherein.tools.context import SourceAttachment
 from wherein.tools.drafting.replies import TopicReply
@@ -20,7 +19,7 @@ CITATION = "A folding arm is known from US 9,123,456."
 
 
 def list_parts(model):
-    return [read_data(request) for request in model.list_requests("drafting_description")]
+    return [read_request_data(request) for request in model.list_requests("drafting_description")]
 
 
 def list_retries(model):
@@ -77,7 +76,7 @@ async def test_faulty_part_is_retried_alone(paragraphs):
 
     draft = await write_draft(model)
 
-    assert [read_data(request)["part"] for request in list_retries(model)] == ["background"]
+    assert [read_request_data(request)["part"] for request in list_retries(model)] == ["background"]
     assert list_section_texts(draft, "background")[0].startswith("A multirotor")
 
 
@@ -87,7 +86,7 @@ async def test_one_long_paragraph_in_another_language_is_retried():
 
     await write_draft(model, Language.ZH_HANS)
 
-    assert [read_data(request)["part"] for request in list_retries(model)] == ["background"]
+    assert [read_request_data(request)["part"] for request in list_retries(model)] == ["background"]
 
 
 def test_surplus_topics_merge_into_the_last_part():
@@ -106,7 +105,7 @@ async def test_background_may_cite_a_patent_that_the_user_supplied():
     assert list_section_texts(draft, "background") == [CITATION]
 
 
-async def test_invented_patent_that_survives_the_retry_ships_as_a_finding():
+async def test_invented_patent_that_remains_after_the_retry_is_a_finding():
     model = ScriptedModel(drafting_section=replace_part("background", [CITATION], [CITATION]))
 
     draft = await write_draft(model)
@@ -170,7 +169,7 @@ async def test_long_attachment_is_read_whole_and_excerpted_for_each_topic():
     await write_draft(model, description="See the attached log. " * 3, attachments=[attachment])
 
     excerpt = list_parts(model)[1]["disclosure"]
-    assert attachment.text in read_data(model.requests[0])["disclosure"]
+    assert attachment.text in read_request_data(model.requests[0])["disclosure"]
     assert excerpt.startswith("See the attached log.")
     assert SAMPLE_DESCRIPTION in excerpt
     assert len(excerpt) < 40_000

@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.drafting import list_findings, read_data, replace_claim, write_draft
-from tests.support.models import ScriptedModel, is_retry
+from tests.support.drafting import list_findings, replace_claim, write_draft
+from tests.support.models import ScriptedModel, is_retry, read_request_data
 from wherein.patent.languages import Language
 from wherein.tools.context import SourceAttachment
 
@@ -61,7 +61,7 @@ async def test_direction_is_sent_but_does_not_count_as_disclosure():
 
     draft = await write_draft(model, direction=SENSOR_NOTE)
 
-    assert {read_data(request)["direction"] for request in model.requests} == {SENSOR_NOTE}
+    assert {read_request_data(request)["direction"] for request in model.requests} == {SENSOR_NOTE}
     assert list_quotes(draft, 4) == [None]
 
 
@@ -121,3 +121,29 @@ async def test_each_term_and_numeral_is_listed_once():
 
     pairs = [(term.name, term.numeral) for term in draft.terms]
     assert pairs == [("boom", "104"), ("sleeve", "120"), ("spring", None)]
+
+
+async def test_null_word_is_not_a_quote():
+    attachment = SourceAttachment(uuid4(), "Notes.txt", "None of the prototypes broke.")
+
+    draft = await write_draft(quote_sensor("None"), attachments=[attachment])
+
+    assert list_quotes(draft, 4) == [None]
+
+
+async def test_invented_element_is_reported_although_its_claim_cites_a_real_source():
+    model = ScriptedModel(drafting_claims=replace_claim(3, text=LAMP_CLAIM, featureIds=["f1"]))
+
+    draft = await write_draft(model)
+
+    assert ("added_feature", "warning lamp") in list_findings(draft)
+
+
+async def test_paraphrased_addition_is_reported_beside_a_named_one():
+    text = "The folding arm of claim 1, with a lamp, wherein the sleeve is painted yellow."
+    additions = [{"name": "lamp", "quote": None}, {"name": "colored finish", "quote": None}]
+    model = ScriptedModel(drafting_claims=replace_claim(3, text=text, otherFeatures=additions))
+
+    draft = await write_draft(model)
+
+    assert ("added_feature", "wherein the sleeve is painted yellow") in list_findings(draft)

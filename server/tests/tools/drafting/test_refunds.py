@@ -60,7 +60,7 @@ async def test_finished_draft_is_charged_and_has_a_document(account):
 
 
 @pytest.mark.parametrize("fault", PERSISTENT_FAULTS)
-async def test_fault_that_survives_its_retry_fails_and_refunds_the_run(account, model, fault):
+async def test_fault_that_remains_after_its_retry_fails_and_refunds_the_run(account, model, fault):
     model.transforms = PERSISTENT_FAULTS[fault]
 
     run = await account.run_tool()

@@ -1,10 +1,8 @@
-import json
-
 import pytest
 
 from dev.language_model import FakeModelMode
 from tests.support.fto import PATENT_TEXT, assess_product, build_fto_input, create_assessment_model
-from tests.support.models import ScriptedModel
+from tests.support.models import ScriptedModel, read_request_data
 from wherein.tools.failures import ToolError
 
 
@@ -93,7 +91,7 @@ async def test_bare_patent_number_is_withheld_from_the_model():
 
     await assess_product(model, knownPatents="US 9,111,222")
 
-    assert json.loads(model.requests[-1].messages[1].text)["patents"] == []
+    assert read_request_data(model.requests[-1])["patents"] == []
 
 
 async def test_attachment_without_text_is_reported_as_not_compared():

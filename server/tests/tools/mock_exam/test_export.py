@@ -1,5 +1,3 @@
-from string import Formatter
-
 import pytest
 
 from tests.support.mock_exam import (
@@ -8,7 +6,6 @@ from tests.support.mock_exam import (
     create_review_model,
     examine_draft,
 )
-from wherein.patent.findings import FindingCode
 from wherein.patent.languages import Language
 from wherein.tools.mock_exam.export import LOCALES, format_mock_exam
 from wherein.tools.mock_exam.schemas import Ground
@@ -27,13 +24,6 @@ A way to respond: Add the tapered bore.
 Claims: 3
 “wherein the spring urges the sleeve”
 Automatic check: “the spring” has no antecedent. Introduce it before referring to it."""
-
-
-def list_finding_placeholders(language):
-    return {
-        code: {name for _, name, _, _ in Formatter().parse(template) if name}
-        for code, template in LOCALES[language].findings.items()
-    }
 
 
 async def test_export_lists_objections_from_the_model_and_the_checks():
@@ -65,19 +55,6 @@ async def test_export_says_that_no_search_was_made(language, expected):
     output = await examine_draft(language=language, draftText=APPLICATION_TEXT)
 
     assert expected in format_mock_exam(output, Language(language))
-
-
-def test_export_words_every_finding_except_ai_additions():
-    assert set(FindingCode) - set(LOCALES[Language.EN].findings) == {
-        "added_feature",
-        "added_measurement",
-        "added_patent_number",
-    }
-
-
-@pytest.mark.parametrize("language", ["zh-Hans", "zh-Hant", "ko", "ja"])
-def test_translated_findings_use_the_same_placeholders(language):
-    assert list_finding_placeholders(language) == list_finding_placeholders("en")
 
 
 def test_every_table_covers_every_ground():

@@ -10,6 +10,7 @@ from wherein.tools.strategy.periods import find_periods
         ("There is a one-year grace period.", "1-year"),
         ("须在六个月内申请", "6个月"),
         ("須於 12 個月內申請", "12 個月"),
+        ("在第30个月进入", "30个月"),
         ("30개월 이내", "30개월"),
         ("１２ヶ月以内", "12ヶ月"),
     ],

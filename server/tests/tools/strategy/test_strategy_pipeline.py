@@ -83,7 +83,7 @@ async def test_invented_patent_number_fails_the_run():
         await run_pipeline(create_framing_model(designArounds=["Copy EP 3 456 789 A1."]))
 
 
-@pytest.mark.parametrize("quote", [None, "", " "])
+@pytest.mark.parametrize("quote", [None, "", " ", "null", "なし"])
 async def test_no_disclosure_warning_without_a_quote(quote):
     output = await run_pipeline(create_framing_model(disclosureQuote=quote))
 

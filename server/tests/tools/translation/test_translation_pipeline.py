@@ -1,9 +1,7 @@
-import json
-
 import pytest
 
 from dev.samples.translation.parallel_texts import build_sample_text
-from tests.support.models import ScriptedModel
+from tests.support.models import ScriptedModel, read_request_data
 from wherein.patent.languages import Language
 from wherein.patent.translation_checks import check_translation
 from wherein.tools.context import ToolContext
@@ -23,10 +21,6 @@ async def translate_text(model, text=SAMPLE_TEXT, source="en", target="ja"):
 
 def list_codes(translation):
     return [finding.code for finding in check_translation(translation)]
-
-
-def read_request_data(request):
-    return json.loads(request.messages[1].text)
 
 
 def replace_in_reply(old, new):

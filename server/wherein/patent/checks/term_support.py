@@ -30,8 +30,11 @@ def check_term_support(
                 introductions.setdefault(term.key, (claim, term))
     required_keys = {key: get_required_keys(key) for key in introductions}
     index = KeyIndex(key for keys in required_keys.values() for key in keys)
-    description = split_units("\n".join(paragraph.text for paragraph in paragraphs), language)
-    described_keys = {key for key, _ in index.find_keys(description)}
+    described_keys = {
+        key
+        for paragraph in paragraphs
+        for key, _ in index.find_keys(split_units(paragraph.text, language))
+    }
     return [
         create_finding(
             FindingCode.TERM_NOT_IN_DESCRIPTION, claim, term.span, claim.number, term=term.name

@@ -47,7 +47,7 @@ class Occurrence:
 
 
 def list_enclosing_terms(draft: Draft, term: str) -> list[str]:
-    """Han text has no word boundaries, so the draft's term list stands in for them."""
+    """Han text has no word boundaries, so the draft's terms define them."""
     if not HAN.search(term):
         return []
     return [known.name for known in draft.terms if term in known.name and term != known.name]

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from wherein.patent.draft import Draft, SectionKind, Term
 from wherein.patent.export.elements import Element, ElementKind
-from wherein.patent.export.labels import EXPORT_LABELS
+from wherein.patent.export.localization import LOCALES
 from wherein.patent.export.office_headings import OFFICE_HEADINGS
 from wherein.patent.languages import Language
 from wherein.patent.layout import (
@@ -112,7 +112,7 @@ def lay_out_drawings(draft: Draft, images: Mapping[UUID, bytes]) -> Iterator[Ele
         yield Element(ElementKind.DOCUMENT_HEADING, OFFICE_HEADINGS[draft.language].drawings)
     for figure in draft.figures:
         image = images.get(figure.attachment_id)
-        text = "" if image else EXPORT_LABELS[draft.language].deleted_drawing
+        text = "" if image else LOCALES[draft.language].deleted_drawing
         yield Element(
             ElementKind.FIGURE, text, format_figure_label(figure.number, draft.language), image
         )
@@ -124,7 +124,7 @@ def lay_out_application(draft: Draft) -> list[Element]:
 
 def mark_untranslated(source_text: str, language: Language) -> str:
     """A label without text, as before an image of a formula, has nothing to mark."""
-    return f"{EXPORT_LABELS[language].untranslated} {source_text}" if source_text else ""
+    return f"{LOCALES[language].untranslated} {source_text}" if source_text else ""
 
 
 def lay_out_translation(translation: Translation) -> list[Element]:

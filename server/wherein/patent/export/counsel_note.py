@@ -1,11 +1,11 @@
 """Lays out the note for counsel: AI additions, open findings and questions for the inventor."""
 
-from collections.abc import Callable, Collection, Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 
 from wherein.patent.draft import Draft
 from wherein.patent.export.elements import Element, ElementKind
-from wherein.patent.export.note_labels import NOTE_LABELS, NoteLabels
-from wherein.patent.findings import Finding, FindingCode, FindingSeverity
+from wherein.patent.export.localization import LOCALES, NoteLabels, format_finding
+from wherein.patent.findings import Finding, FindingCode
 from wherein.patent.layout import format_paragraph_label, localize_digits
 
 
@@ -28,15 +28,11 @@ def lay_out_list(texts: Sequence[str], labels: NoteLabels) -> list[Element]:
 
 
 def lay_out_counsel_note(
-    draft: Draft,
-    findings: Sequence[Finding],
-    dismissed_ids: Collection[str],
-    describe_finding: Callable[[Finding], str],
+    draft: Draft, findings: Sequence[Finding], dismissed_ids: Collection[str]
 ) -> Iterator[Element]:
     """A dismissed finding is left out, unless it is an AI addition, which bears on inventorship."""
-    labels = NOTE_LABELS[draft.language]
+    labels = LOCALES[draft.language].note
     block_names = build_block_names(draft, labels)
-    severities = dict(zip(FindingSeverity, labels.severities, strict=True))
     addition_templates = {
         FindingCode.ADDED_FEATURE: labels.added_feature,
         FindingCode.ADDED_MEASUREMENT: labels.added_measurement,
@@ -49,8 +45,9 @@ def lay_out_counsel_note(
             status = labels.confirmed if finding.id in dismissed_ids else labels.unconfirmed
             additions.append(f"{block_name} · {status}\n{template.format(finding.excerpt)}")
         elif finding.id not in dismissed_ids:
-            severity = severities[finding.severity]
-            open_findings.append(f"{block_name} · {severity}\n{describe_finding(finding)}")
+            severity = labels.severities[finding.severity]
+            description = format_finding(finding, draft.language, draft.language)
+            open_findings.append(f"{block_name} · {severity}\n{description}")
 
     yield Element(ElementKind.DOCUMENT_HEADING, labels.heading)
     yield Element(ElementKind.TITLE, draft.title.text)

@@ -11,7 +11,7 @@ class ReferencePatterns:
 
     # Precedes the first number.
     keyword: str
-    # May precede a later number, in place of `keyword`.
+    # May precede a later number, instead of `keyword`.
     number_prefix: str = NO_MATCH
     number_suffix: str = NO_MATCH
     range_connector: str

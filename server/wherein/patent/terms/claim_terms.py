@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
+from wherein.patent.caching import cache_in_scope
 from wherein.patent.draft import Block
 from wherein.patent.languages import Language
 from wherein.patent.terms import cjk, english
@@ -45,6 +46,8 @@ def find_claim_terms(claims: Sequence[Block], language: Language) -> list[list[C
     return terms_by_claim
 
 
+# The term check and the analysis read the same paragraphs in turn.
+@cache_in_scope
 def split_units(text: str, language: Language) -> Units:
     """Normalize `text` for a search that ignores case, number, hyphens and spacing."""
     if language is Language.EN:

@@ -58,13 +58,13 @@ class Token(NamedTuple):
     end: int
 
 
-@cache_in_scope
 def get_lemma(word: str) -> str:
     """Return the singular of the lowercase `word`, without hyphens."""
-    word = IGNORED_IN_LEMMA.sub("", word) or word
+    if not word.isalpha():
+        word = IGNORED_IN_LEMMA.sub("", word) or word
     if word in SINGULAR_BY_PLURAL:
         return SINGULAR_BY_PLURAL[word]
-    if word in WORDS["nouns"] or not PLURAL.search(word):
+    if not word.endswith("s") or word in WORDS["nouns"] or not PLURAL.search(word):
         return word
     return word[:-3] + "y" if word.endswith("ies") else PLURAL_ENDING.sub("", word)
 

@@ -1,15 +1,9 @@
 """Loads words/<language>.toml, in which each value is a whitespace-separated list of words."""
 
 import re
-import tomllib
-from importlib.resources import files
 
 from wherein.patent.languages import Language
-
-
-def load_word_lists(language: Language) -> dict[str, frozenset[str]]:
-    source = (files("wherein.patent.terms") / "words" / f"{language}.toml").read_text("utf-8")
-    return {name: frozenset(words.split()) for name, words in tomllib.loads(source).items()}
+from wherein.patent.locales import load_locales
 
 
 def build_alternation(words: frozenset[str], language: Language) -> str:
@@ -25,7 +19,10 @@ def build_alternation(words: frozenset[str], language: Language) -> str:
     return f"(?:(?=[{initials}])(?:{'|'.join(patterns)}))"
 
 
-WORD_LISTS = {language: load_word_lists(language) for language in Language}
+WORD_LISTS = {
+    language: {name: frozenset(words.split()) for name, words in table.items()}
+    for language, table in load_locales("wherein.patent.terms", dict[str, str], "words").items()
+}
 WORD_PATTERNS = {
     language: {name: build_alternation(words, language) for name, words in word_lists.items()}
     for language, word_lists in WORD_LISTS.items()

@@ -5,7 +5,7 @@ import re
 # Possessive, so that a long run of whitespace is never backtracked.
 SPACE = r"\s*+"
 NO_MATCH = r"(?!)"
-# Holds at any CJK character. Put before a long alternation, it rejects most indexes cheaply.
+# Matches before any CJK character. Before a long alternation, it rejects most indexes early.
 WORD_START = r"(?![A-Za-z](?<=[A-Za-z]{2})|\W|\d(?<=\d\d))"
 
 

@@ -1,5 +1,7 @@
 """Verifies that a translation preserves what decides a patent's scope."""
 
+import hashlib
+
 from wherein.patent.caching import open_cache_scope
 from wherein.patent.translation import Segment, Translation
 from wherein.patent.translation_checks.coverage import check_length, check_script, find_untranslated
@@ -13,6 +15,11 @@ __all__ = ["SegmentFinding", "SegmentFindingCode", "check_translation"]
 
 # A segment with more findings needs a new translation, not a longer list.
 MAX_FINDINGS_PER_SEGMENT = 8
+
+# Every save checks the whole document, so segments that had no findings are skipped. Only their
+# digests are kept, because the user's text must not stay in the process.
+MAX_CLEAN_DIGEST_COUNT = 50_000
+clean_segment_digests: set[str] = set()
 
 
 def check_segment(segment: Segment, term_checker: TermChecker) -> list[SegmentFinding]:
@@ -36,8 +43,16 @@ def check_segment(segment: Segment, term_checker: TermChecker) -> list[SegmentFi
 def check_translation(translation: Translation) -> list[SegmentFinding]:
     """Return the findings in the order of the segments."""
     term_checker = TermChecker(translation.glossary, translation.direction)
-    return [
-        finding
-        for segment in translation.segments
-        for finding in check_segment(segment, term_checker)
-    ]
+    shared_json = translation.model_dump_json(exclude={"segments"})
+    if len(clean_segment_digests) > MAX_CLEAN_DIGEST_COUNT:
+        clean_segment_digests.clear()
+    findings = []
+    for segment in translation.segments:
+        digest = hashlib.sha256((shared_json + segment.model_dump_json()).encode()).hexdigest()
+        if digest in clean_segment_digests:
+            continue
+        if segment_findings := check_segment(segment, term_checker):
+            findings += segment_findings
+        else:
+            clean_segment_digests.add(digest)
+    return findings

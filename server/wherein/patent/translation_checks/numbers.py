@@ -1,13 +1,17 @@
 """Compares the numbers, reference numerals and units of a segment's two texts."""
 
-import re
 import unicodedata
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import zip_longest
 
 from wherein.patent.claims.references import ClaimReference
 from wherein.patent.languages import Language
-from wherein.patent.quantities.measurements import Measurement, find_measurements
+from wherein.patent.quantities.measurements import (
+    NUMBER,
+    Measurement,
+    find_measurements,
+    parse_number,
+)
 from wherein.patent.quantities.units import UNITS
 from wherein.patent.text.folding import fold_width
 from wherein.patent.text.spans import Span
@@ -21,8 +25,6 @@ from wherein.patent.translation_checks.findings import (
 from wherein.patent.translation_checks.number_mentions import Notation, NumberMention
 from wherein.patent.translation_checks.references import SegmentReferences
 from wherein.patent.translation_checks.spelled_numbers import find_spelled_numbers
-
-DIGIT_RUN = re.compile(r"\d+")
 
 
 def exclude_mentions(mentions: Iterable[NumberMention], spans: list[Span]) -> list[NumberMention]:
@@ -78,16 +80,17 @@ def check_numbers(
 def index_measurements(text: str) -> dict[tuple[str, ...], list[Measurement]]:
     """Group the measurements that a translation must not exchange.
 
-    Their digits are equal, and so is their dimension (5 mm, 5 centimeters) unless both units are
+    Their numbers are equal, and so is their dimension (5 mm, 5 centimeters) unless both units are
     symbols (5 mg, 5 mL). A unit's name may have several dimensions: 3度 is also "3 times".
     """
     groups: dict[tuple[str, ...], list[Measurement]] = {}
     for measurement in find_measurements(text):
-        digits = DIGIT_RUN.findall(fold_width(text[slice(*measurement.span)]))
+        numbers = NUMBER.findall(fold_width(text[slice(*measurement.span)]))
+        values = [str(parse_number(number)) for number in numbers]
         dimensions = {quantity.dimension for quantity in measurement.quantities}
-        groups.setdefault((*digits, *dimensions), []).append(measurement)
+        groups.setdefault((*values, *dimensions), []).append(measurement)
         if unicodedata.normalize("NFKC", measurement.unit_spelling) in UNITS:
-            groups.setdefault((*digits, "symbol"), []).append(measurement)
+            groups.setdefault((*values, "symbol"), []).append(measurement)
     return groups
 
 

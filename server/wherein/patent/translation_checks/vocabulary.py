@@ -1,13 +1,11 @@
 """Loads words/<language>.toml. Its word lists are comma-separated."""
 
 import re
-import tomllib
 from enum import StrEnum
-from importlib.resources import files
 
 from pydantic import BaseModel
 
-from wherein.patent.languages import Language
+from wherein.patent.locales import load_locales
 
 
 class TransitionClass(StrEnum):
@@ -41,9 +39,4 @@ class Vocabulary(BaseModel):
     regional_terms: dict[str, str] = {}
 
 
-def load_vocabulary(language: Language) -> Vocabulary:
-    path = files("wherein.patent.translation_checks") / "words" / f"{language}.toml"
-    return Vocabulary.model_validate(tomllib.loads(path.read_text("utf-8")))
-
-
-VOCABULARIES = {language: load_vocabulary(language) for language in Language}
+VOCABULARIES = load_locales("wherein.patent.translation_checks", Vocabulary, "words")

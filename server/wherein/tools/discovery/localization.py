@@ -1,7 +1,7 @@
 from pydantic import BaseModel
 
+from wherein.patent.locales import load_locales
 from wherein.tools.discovery.schemas import DirectionVerdict, PrincipleBasis, TrizEntry
-from wherein.tools.locales import load_locales
 
 
 class ExportLabels(BaseModel):
@@ -35,4 +35,4 @@ class DiscoveryLocale(BaseModel):
         return self.principles[number - 1]
 
 
-LOCALES = load_locales("discovery", DiscoveryLocale)
+LOCALES = load_locales("wherein.tools.discovery", DiscoveryLocale)

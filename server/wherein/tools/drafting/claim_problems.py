@@ -31,7 +31,7 @@ REPAIR_MESSAGES = BROKEN_DEPENDENCY_MESSAGES | {
 class ClaimProblem(NamedTuple):
     number: int
     message: str
-    # A fatal problem that survives the repair fails the run. Others ship as findings.
+    # A fatal problem that remains after the repair fails the run. Others become findings.
     is_fatal: bool
 
 

@@ -13,6 +13,7 @@ from wherein.patent.terms.claim_terms import (
     is_inherent_term,
     split_units,
 )
+from wherein.patent.terms.word_lists import WORD_LISTS
 from wherein.patent.text.scripts import is_written_in
 from wherein.patent.text.sentences import split_clauses
 from wherein.tools.drafting.features import verify_feature
@@ -45,6 +46,7 @@ def list_unknown_elements(
         *outline.subjects,
         *(term.name for term in outline.terms),
         *(feature.name for feature in outline.features),
+        *WORD_LISTS[language]["generic_nouns"],
     ]
     known_units = split_units("\n".join(known_texts), language)
     return [

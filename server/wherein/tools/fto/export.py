@@ -1,9 +1,9 @@
 from pydantic import BaseModel
 
 from wherein.patent.languages import Language
+from wherein.patent.locales import load_locales
 from wherein.tools.fto.schemas import ElementRisk, FtoOutput, PatentQuote
 from wherein.tools.levels import Level
-from wherein.tools.locales import load_locales
 
 
 class ModeLabels(BaseModel):
@@ -28,7 +28,7 @@ class ExportLocale(BaseModel):
     ranked: ModeLabels
 
 
-LOCALES = load_locales("fto", ExportLocale)
+LOCALES = load_locales("wherein.tools.fto", ExportLocale)
 
 
 def list_source_notes(output: FtoOutput, locale: ExportLocale) -> list[str]:

@@ -1,11 +1,10 @@
 from pydantic import BaseModel
 
-from wherein.patent.findings import Finding, FindingCode
+from wherein.patent.export.localization import format_finding
 from wherein.patent.languages import Language
+from wherein.patent.locales import load_locales
 from wherein.patent.offices import Office
-from wherein.patent.text.folding import collapse_whitespace
 from wherein.tools.levels import Level
-from wherein.tools.locales import load_locales
 from wherein.tools.mock_exam.schemas import Ground, MockExamOutput, ModelObjection, Objection
 
 
@@ -26,19 +25,13 @@ class ExportLocale(BaseModel):
     offices: dict[Office, str]
     levels: dict[Level, str]
     grounds: dict[Ground, str]
-    # Filled with the finding's excerpt and params.
-    findings: dict[FindingCode, str]
 
 
-LOCALES = load_locales("mock_exam", ExportLocale)
+LOCALES = load_locales("wherein.tools.mock_exam", ExportLocale)
 
 
-def format_finding(finding: Finding, draft_language: Language, locale: ExportLocale) -> str:
-    excerpt = collapse_whitespace(finding.excerpt, draft_language)
-    return locale.findings[finding.code].format(excerpt=excerpt, **finding.params)
-
-
-def format_objection(objection: Objection, draft_language: Language, locale: ExportLocale) -> str:
+def format_objection(objection: Objection, draft_language: Language, language: Language) -> str:
+    locale = LOCALES[language]
     level, ground = locale.levels[objection.severity], locale.grounds[objection.ground]
     lines = [f"[{level}] {ground} · {objection.statute}"]
     if objection.claims:
@@ -48,7 +41,7 @@ def format_objection(objection: Objection, draft_language: Language, locale: Exp
         response = locale.response.format(objection.response)
         lines += [objection.title, quote, objection.reason, response]
     else:
-        description = format_finding(objection.finding, draft_language, locale)
+        description = format_finding(objection.finding, draft_language, language)
         lines += [quote, locale.automatic_check.format(description)]
     return "\n".join(lines)
 
@@ -61,10 +54,12 @@ def format_mock_exam(output: MockExamOutput, language: Language) -> str:
         paragraphs.append(locale.no_description)
     paragraphs.append(locale.objections if output.objections else locale.no_objections)
     for number, objection in enumerate(output.objections, start=1):
-        paragraphs.append(f"{number}. {format_objection(objection, output.draft_language, locale)}")
+        paragraphs.append(
+            f"{number}. {format_objection(objection, output.draft_language, language)}"
+        )
     if output.other_findings:
         lines = [
-            f"- {format_finding(finding, output.draft_language, locale)}"
+            f"- {format_finding(finding, output.draft_language, language)}"
             for finding in output.other_findings
         ]
         paragraphs.append("\n".join([locale.other_findings, *lines]))

@@ -1,7 +1,7 @@
 from pydantic import BaseModel
 
+from wherein.patent.locales import load_locales
 from wherein.patent.offices import Office
-from wherein.tools.locales import load_locales
 from wherein.tools.strategy.schemas import FilingRuleTopic, FilingStepKind
 
 
@@ -46,4 +46,4 @@ class StrategyLocale(BaseModel):
     export: ExportLabels
 
 
-LOCALES = load_locales("strategy", StrategyLocale)
+LOCALES = load_locales("wherein.tools.strategy", StrategyLocale)

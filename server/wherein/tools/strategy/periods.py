@@ -5,7 +5,7 @@ from pydantic import BaseModel
 from wherein.patent.quantities.measurements import Quantity, find_measurements
 from wherein.patent.quantities.number_words import convert_number_words
 from wherein.patent.quantities.units import UNITS
-from wherein.patent.text.folding import fold_width
+from wherein.patent.text.folding import fold_characters
 from wherein.tools.verification import collect_texts
 
 # Each period of months or years, with its wording in digits.
@@ -13,7 +13,8 @@ Periods = dict[Quantity, str]
 
 
 def find_periods(text: str) -> Periods:
-    text = convert_number_words(fold_width(text))
+    # An ordinal is no measurement, but 第30个月 (month 30) is a deadline.
+    text = convert_number_words(fold_characters(text)).replace("第", " ")
     return {
         quantity: text[slice(*measurement.span)]
         for measurement in find_measurements(text)

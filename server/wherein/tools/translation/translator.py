@@ -45,7 +45,7 @@ def describe_segment(segment: Segment) -> dict[str, object]:
     return {"kind": segment.kind, "number": segment.number, "text": segment.source_text}
 
 
-def clean_text(text: str, segment: Segment, language: Language) -> str:
+def normalize_text(text: str, segment: Segment, language: Language) -> str:
     """Remove Markdown that the source lacks, and the label, which the export adds."""
     text = (text if "**" in segment.source_text else remove_emphasis(text)).strip()
     for label in filter(None, (format_segment_label(segment, language), segment.source_label)):
@@ -113,6 +113,6 @@ class Translator:
         for reply_id, segment in enumerate(chunk, start=1):
             # A model may return one segment in several items, or repeat an item.
             parts = dict.fromkeys(item.text for item in reply.segments if item.id == reply_id)
-            if text := clean_text("\n".join(parts), segment, language):
+            if text := normalize_text("\n".join(parts), segment, language):
                 texts[segment.id] = text
         return texts

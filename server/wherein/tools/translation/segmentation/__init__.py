@@ -1,4 +1,4 @@
-"""Splits source text into claims, headings and paragraphs. Every visible character survives."""
+"""Splits source text into claims, headings and paragraphs. No visible character is dropped."""
 
 from collections.abc import Iterator, Sequence
 
