@@ -233,3 +233,13 @@ async def test_samples_rewrite_every_kind_of_block(account, language):
     ]
 
     assert [response.status_code for response in responses] == [201] * 12
+
+
+async def test_narrowing_with_no_reported_source_is_an_addition(phone, model):
+    script_reply(model, "The arm of claim 2, wherein the spring is coiled and painted.")
+
+    response = await phone.request_rewrite()
+
+    assert list_additions(response.json()["findings"]) == [
+        "wherein the spring is coiled and painted"
+    ]

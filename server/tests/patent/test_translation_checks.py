@@ -232,3 +232,11 @@ def test_untranslated_heading_in_capitals_is_reported():
     findings = check_pair("en>ja", "CLAIMS", "CLAIMS", kind="heading")
 
     assert summarize_findings(findings) == [("wrong_language", "", "")]
+
+
+def test_word_that_spells_an_acronym_is_not_a_glossary_term():
+    findings = check_pair(
+        "en>ja", "The can 12 is full.", "缶１２は満杯である。", glossary={"CAN": "ＣＡＮ"}
+    )
+
+    assert summarize_findings(findings) == []

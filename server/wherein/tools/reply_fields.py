@@ -1,4 +1,4 @@
-"""Field types for text in a model reply. They repair formatting instead of rejecting it."""
+"""Field types and functions that repair the formatting of a model reply instead of rejecting it."""
 
 import re
 from typing import Annotated
@@ -10,12 +10,24 @@ from wherein.tools.fields import NonEmptyText
 # After an operand, ** is an exponent.
 EMPHASIS = re.compile(r"(?<![A-Za-z0-9)])(\*\*|`)(\S(?:.*?\S)??)\1")
 LIST_MARKER = re.compile(r"^\s*(?:[-*•]|#+|\d{1,2}[.)])\s+")
+CLAIM_WORD = "(?:claim|权利要求|請求項|청구항)"
+# "1)" starts a list of steps, and is no label, if "2)" follows.
+LABEL_PARENTHESIS = r"\)(?![\s\S]*\s2\))"
+CLAIM_LABEL = re.compile(
+    rf"^(?:[\[【]{CLAIM_WORD} ?\d+[\]】]"
+    rf"|(?:{CLAIM_WORD} ?)?\d+ ?(?:[.．、:：]|{LABEL_PARENTHESIS})(?!\d))\s*",
+    re.IGNORECASE,
+)
 # What models write instead of null.
 NULL_WORDS = {"", "-", "null", "none", "n/a", "无", "無", "없음", "なし"}
 
 
 def remove_emphasis(text: str) -> str:
     return EMPHASIS.sub(r"\2", text)
+
+
+def remove_claim_label(text: str) -> str:
+    return CLAIM_LABEL.sub("", text)
 
 
 def remove_markdown(value: object) -> object:

@@ -3,12 +3,14 @@ import pytest
 from dev.samples.translation.parallel_texts import build_sample_text
 from tests.support.models import ScriptedModel, read_request_data
 from wherein.patent.languages import Language
+from wherein.patent.translation import Segment
 from wherein.patent.translation_checks import check_translation
 from wherein.tools.context import ToolContext
 from wherein.tools.failures import FailureCode, ToolError
 from wherein.tools.translation.pipeline import run_translation
 from wherein.tools.translation.schemas import TranslationInput
 from wherein.tools.translation.segmentation import segment_texts
+from wherein.tools.translation.translator import normalize_text
 
 SAMPLE_TEXT = build_sample_text(Language.EN)
 DIRECTIONS = [(source, target) for source in Language for target in Language if source != target]
@@ -210,3 +212,9 @@ async def test_source_text_stays_out_of_the_system_message():
         ["{{ language_name }} twice" in message.text for message in request.messages]
         for request in model.requests
     ] == [[False, True], [False, True]]
+
+
+def test_claim_label_in_another_style_is_removed():
+    segment = Segment(id="segment-1", kind="claim", number=2, source_text="A pump.", text="")
+
+    assert normalize_text("請求項２：ポンプ。", segment, Language.JA) == "ポンプ。"

@@ -41,4 +41,7 @@ class TermIndex:
     def find_terms(self, text: str) -> Iterator[tuple[str, Span]]:
         """The longest term wins, so "spring seat" is not also a mention of "spring"."""
         for match in self.pattern.finditer(fold_characters(text)):
-            yield self.terms[(match.lastindex or 0) - 1], Span(*match.span())
+            term, span = self.terms[(match.lastindex or 0) - 1], Span(*match.span())
+            # The word "can" is no mention of the acronym "CAN".
+            if not (term.isupper() and text[slice(*span)].islower()):
+                yield term, span

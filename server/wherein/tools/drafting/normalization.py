@@ -6,17 +6,9 @@ from collections.abc import Iterable
 from wherein.patent.claims.parser import PARAGRAPH_LABEL
 from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS
-from wherein.tools.reply_fields import remove_emphasis
+from wherein.tools.reply_fields import remove_claim_label, remove_emphasis
 
 BULLET = re.compile(r"^[*•-] +")
-CLAIM_WORD = "(?:claim|权利要求|請求項|청구항)"
-# "1)" starts a list of steps, and is no label, if "2)" follows.
-LABEL_PARENTHESIS = r"\)(?![\s\S]*\s2\))"
-CLAIM_LABEL = re.compile(
-    rf"^(?:[\[【]{CLAIM_WORD} ?\d+[\]】]"
-    rf"|(?:{CLAIM_WORD} ?)?\d+ ?(?:[.．、:：]|{LABEL_PARENTHESIS})(?!\d))\s*",
-    re.IGNORECASE,
-)
 BLANK_LINE = re.compile(r"\n\s*\n")
 
 
@@ -30,7 +22,7 @@ def normalize_phrase(text: str) -> str:
 
 
 def normalize_claim(text: str) -> str:
-    return CLAIM_LABEL.sub("", "\n".join(normalize_lines(text)))
+    return remove_claim_label("\n".join(normalize_lines(text)))
 
 
 def is_heading(line: str, language: Language) -> bool:

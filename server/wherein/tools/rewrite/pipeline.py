@@ -15,7 +15,7 @@ from wherein.patent.editing.suggestions import Suggestion
 from wherein.tools.context import ToolContext
 from wherein.tools.drafting.normalization import normalize_claim, normalize_paragraphs
 from wherein.tools.generation import Prompt, generate_reply
-from wherein.tools.rewrite.features import list_added_features
+from wherein.tools.rewrite.features import create_addition, find_added_clause, list_added_features
 from wherein.tools.rewrite.prompt_data import build_prompt_data
 from wherein.tools.rewrite.schemas import RewriteAction, RewriteInput, RewriteReply
 from wherein.tools.verification import find_language_problems
@@ -96,6 +96,10 @@ def build_suggestion(task: RewriteTask, reply: RewriteReply) -> Suggestion:
     target_id = task.request.block_id
     base = Block(id=str(uuid4()), text="") if task.is_support else get_block(draft, target_id)
     block = Block(id=base.id, text=normalize_text(task, reply))
+    features = list_added_features(reply.added_features, block, base.text, draft, task.disclosure)
+    # A narrower claim has a new limitation, whether or not the model reports it.
+    if task.request.action is RewriteAction.NARROW and not (features or reply.added_features):
+        features = [create_addition(find_added_clause(block.text, base.text))]
     return Suggestion(
         block_id=block.id,
         after_id=choose_preceding_paragraph(draft, target_id) if task.is_support else None,
@@ -103,9 +107,7 @@ def build_suggestion(task: RewriteTask, reply: RewriteReply) -> Suggestion:
         base_claim_ids=draft.claim_ids,
         text=block.text,
         explanation=reply.explanation,
-        features=list_added_features(
-            reply.added_features, block, base.text, draft, task.disclosure
-        ),
+        features=features,
     )
 
 

@@ -11,12 +11,12 @@ from wherein.core.schema import InputSchema
 from wherein.patent.languages import Language
 from wherein.patent.layout import SECTION_HEADINGS
 from wherein.patent.text.folding import fold_width
-from wherein.patent.translation import Direction, Segment, format_segment_label
+from wherein.patent.translation import Direction, Segment, SegmentKind, format_segment_label
 from wherein.patent.translation_checks import SegmentFinding
 from wherein.tools.context import ToolContext
 from wherein.tools.failures import ToolError
 from wherein.tools.generation import Prompt, generate_reply
-from wherein.tools.reply_fields import remove_emphasis
+from wherein.tools.reply_fields import remove_claim_label, remove_emphasis
 from wherein.tools.translation.glossary import Glossary, build_prompt_variables
 
 logger = logging.getLogger(__name__)
@@ -52,7 +52,8 @@ def normalize_text(text: str, segment: Segment, language: Language) -> str:
         # "1." is no label in "1.5 parts of resin".
         if match := re.match(rf"{re.escape(fold_width(label))}(?!(?<=\.)\d)\s*", fold_width(text)):
             return text[match.end() :]
-    return text
+    is_numbered_claim = segment.kind is SegmentKind.CLAIM and segment.number is not None
+    return remove_claim_label(text) if is_numbered_claim else text
 
 
 class Translator:
