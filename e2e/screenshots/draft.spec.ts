@@ -22,7 +22,7 @@ test("draft tabs @main", async ({ page, t, account, sample, captureScreen }) => 
   await expect(page.getByRole("tablist")).toBeVisible();
   await captureScreen("draft-claims");
 
-  for (const tab of ["background", "description", "checks"]) {
+  for (const tab of ["background", "description", "checks"] as const) {
     await page.getByRole("tab", { name: t(`drafting.tabs.${tab}`) }).click();
     await captureScreen(`draft-${tab}`);
   }
@@ -37,7 +37,7 @@ test("draft tabs @main", async ({ page, t, account, sample, captureScreen }) => 
   await page.getByRole("tab", { name: t("drafting.tabs.checks") }).click();
   await page
     .getByRole("button", { name: t("findings.goToText") })
-    .last()
+    .nth(1)
     .click();
   await expect(page.getByTestId("highlight")).toBeInViewport();
   await captureScreen("draft-go-to-paragraph");

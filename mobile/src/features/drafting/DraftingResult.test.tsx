@@ -52,6 +52,7 @@ async function pressButton(name: string | RegExp) {
 
 async function selectTab(name: RegExp) {
   fireEvent.press(await screen.findByRole("tab", { name }));
+  await advanceTime(0);
 }
 
 async function typeAnswer(answer: string) {

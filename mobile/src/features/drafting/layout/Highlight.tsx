@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
+import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   ReduceMotion,
@@ -32,7 +32,7 @@ export function Highlight({
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const reportView = useEffectEvent(() => viewRef.current && onShow?.(viewRef.current));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     reportView();
     opacity.set(1);
     const fadeOut = withTiming(0, { duration: FADE_DURATION_MS });

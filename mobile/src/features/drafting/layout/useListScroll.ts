@@ -5,7 +5,7 @@ import { spacing } from "@/core/theme";
 
 // A scroll command can reach the native view before new rows do, and is then clamped to the old
 // content height. Offsets are absolute, so repeating the command is harmless.
-const SCROLL_ATTEMPT_DELAYS_MS = [0, 50, 150];
+const ATTEMPT_DELAYS_MS = [0, 50, 150];
 
 export interface ListScroll {
   listRef: RefObject<FlatList<ReactElement> | null>;
@@ -27,7 +27,7 @@ export function useListScroll(stickyHeight = 0): ListScroll {
 
   function scheduleAttempts(attemptScroll: () => void): void {
     cancelScroll();
-    timers.current = SCROLL_ATTEMPT_DELAYS_MS.map((delay) => setTimeout(attemptScroll, delay));
+    timers.current = ATTEMPT_DELAYS_MS.map((delay) => setTimeout(attemptScroll, delay));
   }
 
   function setOffset(offset: number): void {
@@ -46,7 +46,10 @@ export function useListScroll(stickyHeight = 0): ListScroll {
     listRef,
     headerRef,
     scrollToOffset: (offset) => scheduleAttempts(() => setOffset(offset)),
-    scrollToView: (view) => scheduleAttempts(() => alignView(view)),
+    scrollToView: (view) => {
+      alignView(view);
+      scheduleAttempts(() => alignView(view));
+    },
     cancelScroll,
   };
 }
