@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { evictRun } from "@/core/api/cacheUpdates";
 import type { Run } from "@/core/api/runs";
+import { useSession } from "@/core/auth";
 import { navigateBack, routes } from "@/core/navigation";
 import {
   ConfirmSheet,
@@ -33,6 +34,7 @@ interface RunHeaderProps {
 /** The title, menu and disclaimer that a run has in every state. */
 export function RunHeader({ run, menuItems = [], action }: RunHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const { storage } = useSession();
   const disabledReason = useOfflineReason();
   const menu = useSheet();
   const deleteSheet = useSheet();
@@ -42,6 +44,8 @@ export function RunHeader({ run, menuItems = [], action }: RunHeaderProps): Reac
   function finishDeletion(): void {
     navigateBack();
     evictRun(run);
+    void storage.removeItems(run.id);
+    if (run.documentId) void storage.removeItems(run.documentId);
   }
 
   return (
