@@ -36,8 +36,8 @@ async def test_dismissed_addition_is_listed_as_confirmed():
     [
         (Language.EN, "1. Claim 3 · Fix\nThe claim repeats claim 2."),
         (Language.ZH_HANS, "1. 权利要求3 · 需修改"),
-        (Language.ZH_HANT, "1. 請求項3 · 需修正"),
-        (Language.KO, "1. 청구항 3 · 수정"),
+        (Language.ZH_HANT, "1. 請求項3 · 需修改"),
+        (Language.KO, "1. 청구항 3 · 수정 필요"),
         (Language.JA, "1. 請求項３ · 要修正"),
     ],
 )

@@ -40,7 +40,7 @@ async def test_export_warns_when_a_source_has_no_claims():
         ("zh-Hans", "未进行检索，也未核查专利的国别和法律状态。"),
         ("zh-Hant", "未進行檢索，也未查核專利的國別與法律狀態。"),
         ("ko", "특허 검색은 하지 않았으며, 국가와 법적 상태도 확인하지 않았습니다."),
-        ("ja", "特許調査は行っておらず、国と権利の状況も確認していません。"),
+        ("ja", "特許調査は行っておらず、国と権利状況も確認していません。"),
     ],
 )
 async def test_export_says_what_was_not_checked(language, expected, overrides):
