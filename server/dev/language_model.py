@@ -18,7 +18,7 @@ class FakeModelMode(StrEnum):
 
 class FakeLanguageModel:
     model_name = "sample output"
-    provider_name = "the local sample model"
+    provider_name = "Sample AI"
     accepts_images = True
 
     def __init__(self, latency_seconds: float = 0) -> None:
