@@ -62,13 +62,19 @@ const CJK_FONTS: Partial<Record<Language, string>> = Platform.select({
   default: {},
 });
 
+// CJK glyphs fill the em square, and a CJK label has no uppercase to distinguish it from a caption.
+const CJK_SIZES: Partial<Record<TextVariant, TextStyle>> = {
+  display: { fontSize: 28 },
+  label: { fontSize: 13, lineHeight: 18 },
+};
+
 export function getTextStyle(variant: TextVariant, language: Language, isBold = false): TextStyle {
   const style: TextStyle = textVariants[variant];
   const isForDigits = style.fontFamily === fonts.monospace || variant === "figure";
   if (isForDigits) return style;
   if (language !== "en") {
     const fontWeight = isBold || style.fontFamily === fonts.display ? "700" : style.fontWeight;
-    const size = variant === "display" && { fontSize: 28 };
+    const size = CJK_SIZES[variant];
     return { ...style, ...size, fontFamily: CJK_FONTS[language], fontWeight, letterSpacing: 0 };
   }
   if (!isBold) return style;

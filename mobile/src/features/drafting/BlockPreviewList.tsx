@@ -3,6 +3,7 @@ import { memo, type ReactNode, useDeferredValue } from "react";
 import type { DraftDocument } from "@/core/api/documents";
 import { createStyles, spacing } from "@/core/theme";
 import { Text, Touchable } from "@/shared/components";
+import { joinLines } from "@/shared/text";
 
 import type { BlockRowProps } from "./BlockTouchable";
 import { type Block, getShortLabel } from "./outline";
@@ -47,7 +48,7 @@ const BlockPreview = memo(function BlockPreview({
         {label}
       </Text>
       <Text variant="excerpt" language={language} numberOfLines={2}>
-        {block.text.slice(0, MAX_PREVIEW_LENGTH).replaceAll("\n", " ")}
+        {joinLines(block.text.slice(0, MAX_PREVIEW_LENGTH))}
       </Text>
     </Touchable>
   );

@@ -68,5 +68,5 @@ export function formatNumberRanges(numbers: number[]): string {
   const lasts = numbers.filter((number, index) => numbers[index + 1] !== number + 1);
   return firsts
     .map((first, index) => (first === lasts[index] ? first : `${first}–${lasts[index]}`))
-    .join(", ");
+    .join(i18n.t("common.listSeparator"));
 }

@@ -43,7 +43,7 @@ export function ChecksSummary({ findings, hasUnsyncedEdits }: ChecksSummaryProps
       )}
       {counts.length > 0 && (
         <SectionTitle
-          title={counts.join(t("drafting.separator"))}
+          title={counts.join(t("common.listSeparator"))}
           detail={t("drafting.checks.free")}
         />
       )}

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import type { Language } from "@/core/i18n";
 import { createStyles, spacing } from "@/core/theme";
 import { Column, Icon, Text, Touchable } from "@/shared/components";
+import { joinLines } from "@/shared/text";
 
 interface DisclosureRowProps {
   label: string;
@@ -63,7 +64,7 @@ export function ExcerptRow({
           {title}
         </Text>
         <Text variant="excerpt" color="textMuted" language={language} numberOfLines={2}>
-          {excerpt?.replaceAll("\n", " ")}
+          {joinLines(excerpt ?? "")}
         </Text>
       </Column>
     </Touchable>

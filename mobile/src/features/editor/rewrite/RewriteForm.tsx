@@ -15,7 +15,7 @@ import {
   TextField,
   useOfflineReason,
 } from "@/shared/components";
-import { countCharacters } from "@/shared/text";
+import { countCharacters, joinLines } from "@/shared/text";
 
 import type { RewriteAction } from "./useRewriteSuggestions";
 
@@ -40,7 +40,7 @@ export function RewriteForm({
   return (
     <Column gap="md">
       <Column gap={action === "instruction" ? undefined : "md"}>
-        <Quote text={text.replaceAll("\n", " ")} language={language} numberOfLines={2} />
+        <Quote text={joinLines(text)} language={language} numberOfLines={2} />
         {action === "instruction" ? (
           <TextField
             label={t("editor.rewrite.instruction")}

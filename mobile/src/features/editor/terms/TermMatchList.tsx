@@ -12,7 +12,7 @@ import {
   Text,
   Touchable,
 } from "@/shared/components";
-import { joinDetails } from "@/shared/text";
+import { joinDetails, joinLines } from "@/shared/text";
 
 import { getBlockLabel } from "../blocks";
 import type { RedlinePart } from "../changes/redline";
@@ -31,10 +31,10 @@ interface TermMatchListProps {
 
 function buildMatchParts({ prefix, text, suffix, replacement }: TermMatch): RedlinePart[] {
   return [
-    { kind: "unchanged", text: prefix.replaceAll("\n", " ") },
+    { kind: "unchanged", text: joinLines(prefix) },
     { kind: "removed", text },
     { kind: "added", text: replacement },
-    { kind: "unchanged", text: suffix.replaceAll("\n", " ") },
+    { kind: "unchanged", text: joinLines(suffix) },
   ];
 }
 
@@ -74,7 +74,7 @@ export function TermMatchList({
               <MarkedText
                 variant="excerpt"
                 language={language}
-                text={(match.prefix + match.text + match.suffix).replaceAll("\n", " ")}
+                text={joinLines(match.prefix + match.text + match.suffix)}
                 marks={[
                   {
                     start: match.prefix.length,

@@ -8,6 +8,7 @@ import type { Document } from "@/core/api/documents";
 import type { Language } from "@/core/i18n";
 import { createStyles, spacing } from "@/core/theme";
 import { Icon, Row, Text, Touchable } from "@/shared/components";
+import { joinLines } from "@/shared/text";
 
 import { formatNumberRanges } from "../blocks";
 import { useLastDefined } from "../useLastDefined";
@@ -95,7 +96,7 @@ function ContextCard({ title, text, language, lineCount }: ContextCardProps): Re
         language={language}
         numberOfLines={isExpanded ? undefined : lineCount}
       >
-        {isExpanded ? text : text.replaceAll("\n", " ")}
+        {isExpanded ? text : joinLines(text)}
       </Text>
     </Touchable>
   );

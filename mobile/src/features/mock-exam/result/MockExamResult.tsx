@@ -67,7 +67,10 @@ function ExamSummary({ output }: Pick<MockExamResultProps, "output">): ReactNode
       </Column>
       <SectionTitle
         title={t("mockExam.objections")}
-        detail={joinDetails(office, t("common.claims", { count: claimCount }))}
+        detail={joinDetails(
+          t(`common.offices.${office}`),
+          t("common.claims", { count: claimCount }),
+        )}
       />
       {objections.length === 0 && (
         <EmptyState

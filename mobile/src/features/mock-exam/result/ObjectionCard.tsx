@@ -69,7 +69,10 @@ function ObjectionLayout({ objection, output, wording }: ObjectionLayoutProps): 
   const details = joinDetails(
     t(`mockExam.grounds.${objection.ground}`),
     claimNumbers.length > 0 &&
-      t("mockExam.claimNumbers", { count: claimNumbers.length, numbers: claimNumbers.join(", ") }),
+      t("mockExam.claimNumbers", {
+        count: claimNumbers.length,
+        numbers: claimNumbers.join(t("common.listSeparator")),
+      }),
     objection.origin === "check" && t("mockExam.automaticCheck"),
   );
   return (
