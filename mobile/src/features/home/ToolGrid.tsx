@@ -97,7 +97,7 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.text,
   },
-  draftingText: { flex: 1, minWidth: 152 },
+  draftingText: { width: "50%", minWidth: 152 },
   draftingSummary: { marginBottom: 6 },
   grid: { flexDirection: "row", flexWrap: "wrap", borderLeftWidth: 1, borderColor: colors.border },
   halfTile: { flexGrow: 1, flexBasis: "40%", gap: spacing.sm },

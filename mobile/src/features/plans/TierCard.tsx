@@ -90,7 +90,7 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { borderColor: colors.text },
   mark: { paddingTop: spacing.xs },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  summary: { flexGrow: 1, flexBasis: 120, gap: 2 },
   name: { columnGap: spacing.sm },
   price: { paddingTop: spacing.xs },
 }));

@@ -71,7 +71,7 @@ export function Button({
         {label}
       </Text>
       {detail !== undefined && (
-        <Text variant="numeric" color={color} style={styles.detail}>
+        <Text variant="numeric" maxFontSizeMultiplier={1.4} color={color} style={styles.detail}>
           {detail}
         </Text>
       )}

@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
   },
   heading: {
     flexGrow: 1,
-    flexShrink: 1,
+    // Not `flexShrink`: Yoga gives a sole flexible child a basis of 0, so the row would never wrap.
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
