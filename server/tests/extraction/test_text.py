@@ -63,3 +63,23 @@ def test_hyphenated_word_is_rejoined():
 
 def test_compound_at_a_line_end_keeps_its_hyphen():
     assert reflow_pages(["a spring\ufffeloaded pin"]) == "a spring-loaded pin"
+
+
+def test_word_split_without_a_hyphen_is_rejoined():
+    assert reflow_pages([f"{LONG_LINE} sle\neve."]) == f"{LONG_LINE} sleeve."
+
+
+def test_two_words_that_also_form_a_compound_stay_apart():
+    line = "A pin in a slot moves to a stop, into a bore, and in"
+
+    assert reflow_pages([f"{line}\nto lock."]) == f"{line} to lock."
+
+
+def test_korean_word_split_between_syllables_is_rejoined():
+    line = "슬리브가 힌지 위로 미끄러져 잠긴 다음 그 슬리"
+
+    assert reflow_pages([f"{line}\n브를 당긴다."]) == f"{line}브를 당긴다."
+
+
+def test_paragraph_continues_on_the_next_page():
+    assert reflow_pages([LONG_LINE, "arm.", "A pin."]) == f"{LONG_LINE} arm.\n\nA pin."

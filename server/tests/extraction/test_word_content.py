@@ -103,10 +103,58 @@ def test_exponent_stays_distinct_from_its_base(read_body, properties):
 
 
 @pytest.mark.parametrize(
-    ("code", "expected"), [("F06D", "μ"), ("F0B1", "±"), ("F0B3", "≥"), ("0057", "Ω")]
+    ("font", "code", "expected"),
+    [
+        ("Symbol", "F06D", "μ"),
+        ("Symbol", "F0B3", "≥"),
+        ("Symbol", "F0CE", "∈"),
+        ("Symbol", "F0E5", "∑"),
+        ("Symbol", "0057", "Ω"),
+        ("Wingdings", "F06C", "•"),
+        ("Wingdings", "F0E8", "→"),
+        ("Wingdings", "F0FE", "☑"),
+        ("Wingdings 2", "0052", "☑"),
+        ("Wingdings 2", "F0A3", "☐"),
+    ],
 )
-def test_symbol_font_character_becomes_unicode(read_body, code, expected):
-    assert read_body(f'<w:p><w:r><w:sym w:font="Symbol" w:char="{code}"/></w:r></w:p>') == expected
+def test_inserted_symbol_becomes_unicode(read_body, font, code, expected):
+    assert read_body(f'<w:p><w:r><w:sym w:font="{font}" w:char="{code}"/></w:r></w:p>') == expected
+
+
+def test_letter_typed_in_the_symbol_font_becomes_greek(read_body):
+    prefix = build_run("m", '<w:rFonts w:ascii="Symbol"/>')
+
+    assert read_body(f"<w:p>{build_run('25 ')}{prefix}{build_run('m')}</w:p>") == "25 μm"
+
+
+def test_inserted_symbol_ignores_the_font_of_its_run(read_body):
+    content = '<w:rPr><w:rFonts w:ascii="Symbol"/></w:rPr><w:sym w:font="Symbol" w:char="F0B4"/>'
+
+    assert read_body(f"<w:p><w:r>{content}</w:r></w:p>") == "×"
+
+
+@pytest.mark.parametrize(
+    ("field", "expected"),
+    [
+        ('<w:checkBox><w:default w:val="0"/></w:checkBox>', "☐"),
+        ('<w:checkBox><w:default w:val="0"/><w:checked/></w:checkBox>', "☒"),
+        (
+            '<w:ddList><w:result w:val="1"/>'
+            '<w:listEntry w:val="No"/><w:listEntry w:val="Yes"/></w:ddList>',
+            "Yes",
+        ),
+    ],
+)
+def test_form_field_shows_its_answer(read_body, field, expected):
+    body = f"<w:p><w:r><w:fldChar><w:ffData>{field}</w:ffData></w:fldChar></w:r></w:p>"
+
+    assert read_body(body) == expected
+
+
+def test_drop_cap_joins_its_word(read_body):
+    body = build_paragraph("H", '<w:framePr w:dropCap="drop"/>') + build_paragraph("inges wear.")
+
+    assert read_body(body) == "Hinges wear."
 
 
 @pytest.mark.parametrize(

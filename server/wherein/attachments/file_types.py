@@ -23,14 +23,14 @@ OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 RTF_SIGNATURE = b"{\\rtf"
 BYTE_ORDER_MARKS = (codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE, codecs.BOM_UTF32_BE)
 BINARY_BYTE = re.compile(rb"[\x00-\x08\x0e-\x19]")
-MAX_BINARY_SHARE = 0.02
+MAX_BINARY_RATIO = 0.02
 SAMPLE_BYTES = 8192
 
 
 def is_plain_text(content: bytes) -> bool:
     sample = content[:SAMPLE_BYTES]
-    binary_share = len(BINARY_BYTE.findall(sample)) / len(sample)
-    return sample.startswith(BYTE_ORDER_MARKS) or binary_share <= MAX_BINARY_SHARE
+    binary_ratio = len(BINARY_BYTE.findall(sample)) / len(sample)
+    return sample.startswith(BYTE_ORDER_MARKS) or binary_ratio <= MAX_BINARY_RATIO
 
 
 def has_ole_stream(content: bytes, stream_name: str) -> bool:

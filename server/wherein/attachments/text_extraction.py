@@ -7,6 +7,7 @@ from pathlib import Path
 from wherein.extraction.characters import normalize_text
 from wherein.extraction.failures import ExtractionError, ExtractionFailure
 from wherein.extraction.images import recognize_image
+from wherein.extraction.page_margins import remove_margin_text
 from wherein.extraction.pdf import PdfContent, read_pdf, recognize_pdf_page
 from wherein.extraction.plain_text import read_plain_text
 from wherein.extraction.processes import OCR_POOL, PARSER_POOL
@@ -56,7 +57,7 @@ def require_text(text: str) -> str:
 
 
 def assemble_text(page_texts: list[str], form_text: str = "") -> str:
-    return normalize_text(f"{reflow_pages(page_texts)}\n\n{form_text}")
+    return normalize_text(f"{reflow_pages(remove_margin_text(page_texts))}\n\n{form_text}")
 
 
 async def extract_pdf(path: Path, language: Language, recognizer: TextRecognizer) -> Extraction:

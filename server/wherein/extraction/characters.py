@@ -10,26 +10,16 @@ CONTROL_CHARACTER = re.compile("[\x00-\x08\x0e-\x1f\x7f\xad\ud800-\udfff\ufeff\u
 # ligature. Either would defeat term matching.
 PRESENTATION_FORM = re.compile("[\u2f00-\u2fd5\ufb00-\ufb06]")
 BLANK_LINES = re.compile(r"\n{3,}")
-
-# Word and its PDF output store a character of the Symbol font at U+F000 plus its code.
-SYMBOL_FONT_OFFSET = 0xF000
-SYMBOL_FONT_RANGES = {
-    0x28: "()∗+,−./0123456789:;<=>?",
-    0x41: "ΑΒΧΔΕΦΓΗΙϑΚΛΜΝΟΠΘΡΣΤΥςΩΞΨΖ",
-    0x61: "αβχδεφγηιϕκλμνοπθρστυϖωξψζ{|}~",
-    0xA2: "′≤⁄∞",
-    0xAB: "↔←↑→↓°±″≥×∝∂•÷≠≡≈",
-}
-SYMBOL_FONT_TABLE = {
-    SYMBOL_FONT_OFFSET + first_code + index: character
-    for first_code, characters in SYMBOL_FONT_RANGES.items()
-    for index, character in enumerate(characters)
+# Without these, 10³ would read as 103.
+SCRIPT_TABLES = {
+    "superscript": str.maketrans("0123456789+-−", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻"),
+    "subscript": str.maketrans("0123456789+-−", "₀₁₂₃₄₅₆₇₈₉₊₋₋"),
 }
 
 
 def normalize_text(text: str) -> str:
     enforce_limit(ExtractionFailure.TOO_MUCH_TEXT, "character_count", len(text))
-    text = CONTROL_CHARACTER.sub("", text).translate(SYMBOL_FONT_TABLE)
+    text = CONTROL_CHARACTER.sub("", text)
     text = PRESENTATION_FORM.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
     text = "\n".join(line.rstrip() for line in text.splitlines())
     return unicodedata.normalize("NFC", BLANK_LINES.sub("\n\n", text)).strip()

@@ -1,6 +1,5 @@
 """Reads the text layers of a PDF, and renders the pages that have none for OCR."""
 
-import re
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -9,6 +8,7 @@ from PIL.Image import Image
 
 from wherein.extraction.failures import ExtractionError, ExtractionFailure, enforce_limit
 from wherein.extraction.images import create_preview
+from wherein.extraction.text_layer import has_ocr_layer, read_text_layer
 from wherein.integrations.text_recognizer import RecognizedPage, TextRecognizer
 from wherein.patent.languages import Language
 
@@ -19,9 +19,6 @@ PREVIEW_LONG_SIDE = 1200
 # A scanned page can still have a short text layer: a stamp, a page number or a watermark.
 MAX_STAMP_LENGTH = 300
 MIN_SCAN_COVERAGE = 0.5
-# A font without a Unicode map yields control, private-use or replacement characters.
-UNMAPPED_CHARACTER = re.compile("[\x00-\x08\x0e-\x1f\x80-\x9f\ue000-\uefff\ufffd]")
-MAX_UNMAPPED_SHARE = 0.1
 
 
 @dataclass(frozen=True)
@@ -38,26 +35,12 @@ def render_page(page: pdfium.PdfPage, long_side: int, is_grayscale: bool) -> Ima
     return image
 
 
-def read_text_layer(page: pdfium.PdfPage) -> str:
-    """Return an empty string for a text layer that does not map to Unicode."""
-    text: str = page.get_textpage().get_text_range().replace("\r\n", "\n").strip()
-    unmapped_count = len(UNMAPPED_CHARACTER.findall(text))
-    return "" if unmapped_count > MAX_UNMAPPED_SHARE * len(text) else text
-
-
 def compute_area(page_object: pdfium.PdfObject) -> float:
     bounds = page_object.get_bounds()
     while page_object := page_object.container:
         bounds = page_object.get_matrix().on_rect(*bounds)
     left, bottom, right, top = bounds
     return float((right - left) * (top - bottom))
-
-
-def has_ocr_layer(page: pdfium.PdfPage) -> bool:
-    return any(
-        pdfium.raw.FPDFTextObj_GetTextRenderMode(text) == pdfium.raw.FPDF_TEXTRENDERMODE_INVISIBLE
-        for text in page.get_objects([pdfium.raw.FPDF_PAGEOBJ_TEXT])
-    )
 
 
 def needs_ocr(page: pdfium.PdfPage, text: str) -> bool:
@@ -94,7 +77,9 @@ def read_document(path: Path) -> PdfContent:
         if needs_ocr(page, page_texts[index]):
             scanned_indexes.append(index)
         page.close()
-    enforce_limit(ExtractionFailure.TOO_MANY_SCANNED_PAGES, "scanned pages", len(scanned_indexes))
+    enforce_limit(
+        ExtractionFailure.TOO_MANY_SCANNED_PAGES, "scanned_page_count", len(scanned_indexes)
+    )
     has_form = document.get_formtype() != pdfium.raw.FORMTYPE_NONE
     form_text = read_form_fields(path) if has_form else ""
     character_count = sum(map(len, page_texts)) + len(form_text)

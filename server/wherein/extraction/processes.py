@@ -1,4 +1,4 @@
-"""Runs parsers in worker processes, so a hostile file cannot stall or crash the API."""
+"""Runs parsers in worker processes, so a malicious file cannot block or crash the API."""
 
 import asyncio
 import os

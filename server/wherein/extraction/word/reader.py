@@ -5,12 +5,14 @@ from zipfile import BadZipFile, ZipFile
 from lxml import etree
 
 from wherein.core.limits import MEGABYTE
-from wherein.extraction.characters import SYMBOL_FONT_OFFSET, normalize_text
+from wherein.extraction.characters import SCRIPT_TABLES, normalize_text
 from wherein.extraction.failures import ExtractionError, ExtractionFailure, enforce_limit
+from wherein.extraction.symbol_fonts import decode_symbol, decode_symbols
 from wherein.extraction.word.equations import MATH_STRUCTURES, format_structure
 from wherein.extraction.word.numbering import ListNumbering
 from wherein.extraction.word.package import (
     Element,
+    find_child,
     get_attribute,
     get_local_name,
     get_value,
@@ -32,11 +34,6 @@ FIXED_TEXTS = {
 }
 # Tracked deletions, ruby annotations, and properties, in which "tab" is a tab stop.
 SKIPPED_ELEMENTS = {"del", "moveFrom", "rt", "pPr", "rPr", "sdtPr"}
-# Without these, 10³ would read as 103.
-SCRIPT_TABLES = {
-    "superscript": str.maketrans("0123456789+-−", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻"),
-    "subscript": str.maketrans("0123456789+-−", "₀₁₂₃₄₅₆₇₈₉₊₋₋"),
-}
 # LibreOffice can write a superscript as an offset from the baseline, in half-points.
 MIN_SCRIPT_OFFSET = 6
 
@@ -48,9 +45,39 @@ def get_alignment(run: Element) -> str:
     return get_value(run, "rPr/vertAlign") or "baseline"
 
 
+def read_text(element: Element) -> str:
+    fonts = find_child(element.getparent(), "rPr/rFonts")
+    return decode_symbols(element.text or "", get_attribute(fonts, "ascii") or "")
+
+
 def read_symbol(element: Element) -> str:
     code = int(get_attribute(element, "char") or "20", 16)
-    return chr(code | SYMBOL_FONT_OFFSET if get_attribute(element, "font") == "Symbol" else code)
+    return decode_symbol(chr(code), get_attribute(element, "font") or "")
+
+
+def read_check_box(element: Element) -> str:
+    state_name = "default" if find_child(element, "checked") is None else "checked"
+    return "☒" if is_enabled(element, state_name) else "☐"
+
+
+def read_drop_down_list(element: Element) -> str:
+    entries = dict(enumerate(element.findall("{*}listEntry")))
+    selected_index = int(get_value(element, "result") or get_value(element, "default") or 0)
+    return get_attribute(entries.get(selected_index), "val") or ""
+
+
+def joins_next_paragraph(paragraph: Element) -> bool:
+    is_deleted = is_enabled(paragraph, "pPr/rPr/del") or is_enabled(paragraph, "pPr/rPr/moveFrom")
+    drop_cap = get_attribute(find_child(paragraph, "pPr/framePr"), "dropCap")
+    return is_deleted or drop_cap in ("drop", "margin")
+
+
+LEAF_READERS = {
+    "t": read_text,
+    "sym": read_symbol,
+    "checkBox": read_check_box,
+    "ddList": read_drop_down_list,
+}
 
 
 class DocumentReader:
@@ -62,7 +89,7 @@ class DocumentReader:
             "endnoteReference": index_children(parts.get("endnotes"), "endnote", "id"),
         }
         self.cited_notes: list[Element] = []
-        # The text before a deleted paragraph mark, which joins the next paragraph.
+        # A drop cap, or the text before a deleted paragraph mark, which joins the next paragraph.
         self.pending_text = ""
 
     def read_document(self) -> str:
@@ -81,11 +108,11 @@ class DocumentReader:
         name = get_local_name(element)
         if name in SKIPPED_ELEMENTS:
             return ""
+        if name in LEAF_READERS:
+            return LEAF_READERS[name](element)
         if name in MATH_STRUCTURES:
             return format_structure(element, self.read_children)
         match name:
-            case "t":
-                return element.text or ""
             case "r":
                 return self.read_run(element)
             case "p":
@@ -94,8 +121,6 @@ class DocumentReader:
                 return self.read_table_row(element)
             case "tc":
                 return self.read_children(element).strip() + "\t"
-            case "sym":
-                return read_symbol(element)
             case "oMath":
                 return self.read_children(element).rstrip()
             case "oMathPara":
@@ -116,7 +141,7 @@ class DocumentReader:
 
     def read_paragraph(self, paragraph: Element) -> str:
         leading_text, self.pending_text = self.pending_text, ""
-        if is_enabled(paragraph, "pPr/rPr/del") or is_enabled(paragraph, "pPr/rPr/moveFrom"):
+        if joins_next_paragraph(paragraph):
             self.pending_text = leading_text + self.read_children(paragraph)
             return ""
         is_hidden = is_enabled(paragraph, "pPr/rPr/vanish")
@@ -137,7 +162,7 @@ def read_docx(path: Path) -> str:
     try:
         with ZipFile(path) as archive:
             megabytes = sum(entry.file_size for entry in archive.infolist()) / MEGABYTE
-            enforce_limit(ExtractionFailure.UNPACKED_TOO_LARGE, "unpacked megabytes", megabytes)
+            enforce_limit(ExtractionFailure.UNPACKED_TOO_LARGE, "unpacked_megabytes", megabytes)
             return DocumentReader(load_parts(archive)).read_document()
     except (BadZipFile, zlib.error, EOFError, KeyError, ValueError, etree.XMLSyntaxError) as error:
         message = f"DOCX parsing raised {type(error).__name__}"
