@@ -5,7 +5,8 @@ from PIL import Image, ImageChops, ImageDraw, ImageFont, ImageOps
 
 from tests.support.attachments import draw_hinge
 from tests.support.files import draw_text_page
-from wherein.integrations.tesseract.ink import split_columns
+from wherein.integrations.tesseract import detection
+from wherein.integrations.tesseract.foreground import split_columns
 from wherein.integrations.tesseract.recognizer import TesseractRecognizer, list_missing_models
 from wherein.integrations.text_recognizer import RecognizedPage
 from wherein.patent.languages import Language
@@ -89,3 +90,25 @@ def test_gap_is_a_gutter_only_between_many_lines(line_count, expected):
     line = "The sleeve slides over the hinge        and locks the outer tube.\n"
 
     assert len(split_columns(draw_text_page(line * line_count))) == expected
+
+
+def test_upright_page_in_the_hinted_language_skips_orientation_detection(monkeypatch):
+    monkeypatch.delattr(detection, "detect_orientation")
+
+    assert recognize_page(draw_text_page(TEXT)).text == TEXT
+
+
+def test_traditional_chinese_page_is_read_despite_a_simplified_hint(cjk_font):
+    line = "這種結構的優點在於不需要工具就能夠自動鎖定"
+
+    assert line in recognize_page(draw_text_page(f"{line}\n" * 5, cjk_font), Language.ZH_HANS).text
+
+
+def test_flowchart_with_long_steps_is_a_drawing():
+    image = Image.new("L", (1100, 1500), "white")
+    canvas, font = ImageDraw.Draw(image), ImageFont.load_default(30)
+    for top in range(30, 1400, 120):
+        canvas.rectangle((30, top, 1070, top + 90), outline="black", width=3)
+        canvas.text((60, top + 28), "SLIDE THE SLEEVE OVER THE HINGE TO LOCK THE ARM", font=font)
+
+    assert recognize_page(image).is_drawing

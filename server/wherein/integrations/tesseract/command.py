@@ -11,7 +11,7 @@ from statistics import fmean
 
 from PIL.Image import Image
 
-from wherein.integrations.tesseract.ink import Box
+from wherein.integrations.tesseract.foreground import Box
 
 PROGRAM_NAME = "tesseract"
 TSV_COLUMN_COUNT = 12
@@ -19,9 +19,9 @@ LINE_ID_COLUMNS = ("block_num", "par_num", "line_num")
 RECOGNITION_VARIABLES = (
     # The default puts a space between all CJK characters.
     "preserve_interword_spaces=1",
-    # Light text is inverted beforehand, which saves a second pass over every doubtful line.
+    # Light text is inverted beforehand, which saves a second pass over low-confidence lines.
     "tessedit_do_invert=0",
-    # The noise filters take the dots of Han characters for specks and drop whole lines.
+    # The noise filters classify the dots of Han characters as noise and drop whole lines.
     "textord_noise_rejrows=0",
     "textord_noise_rejwords=0",
 )
@@ -97,7 +97,7 @@ def build_line(text: str, rows: list[dict[str, str]]) -> Line:
     confidence = fmean(
         [float(row["conf"]) for row in rows], weights=[len(row["text"].strip()) for row in rows]
     )
-    return Line(text, confidence, (left, top, left + width, top + height))
+    return Line(text, confidence, Box(left, top, left + width, top + height))
 
 
 def parse_lines(output: str) -> list[Line]:

@@ -2,6 +2,7 @@ import re
 
 from PIL.Image import Image
 
+from wherein.extraction.layout import TextBox, arrange_lines
 from wherein.extraction.reflow import measure_width
 from wherein.integrations.tesseract.command import (
     Line,
@@ -10,18 +11,22 @@ from wherein.integrations.tesseract.command import (
     recognize_lines,
 )
 from wherein.integrations.tesseract.detection import MODELS, detect_page
-from wherein.integrations.tesseract.ink import erase_boxes, measure_ink_share, split_columns
+from wherein.integrations.tesseract.foreground import (
+    erase_boxes,
+    measure_foreground_ratio,
+    split_columns,
+)
 from wherein.integrations.tesseract.preprocessing import prepare_page
 from wherein.integrations.text_recognizer import RecognizedPage
 from wherein.patent.languages import Language
 
 # Below this, a "line" is a figure, a stamp or a texture that Tesseract read as text.
 MIN_LINE_CONFIDENCE = 45
-# A page is text when it has this much prose, in Latin character widths, or almost no other ink.
+# A page is text when it has this much prose, in Latin character widths, or almost nothing but text.
 MIN_PROSE_WIDTH = 500
 MIN_PROSE_LINE_WIDTH = 30
 LETTERS = re.compile(r"[^\W\d_]{2,}")
-MIN_TEXT_INK_SHARE = 0.8
+MIN_TEXT_FOREGROUND_RATIO = 0.8
 
 MIN_CAPTION_CONFIDENCE = 65
 MIN_LABEL_CONFIDENCE = 80
@@ -70,18 +75,21 @@ def is_prose(line: Line) -> bool:
 
 
 def is_text_page(page: Image, lines: list[Line]) -> bool:
-    if sum(measure_width(line.text) for line in lines if is_prose(line)) >= MIN_PROSE_WIDTH:
+    # The steps of a flowchart are sentences too, but in capitals.
+    texts = [line.text for line in lines if is_prose(line) and not line.text.isupper()]
+    if sum(map(measure_width, texts)) >= MIN_PROSE_WIDTH:
         return True
     boxes = [line.box for line in lines if LABEL_CONTENT.search(line.text)]
-    return measure_ink_share(page, boxes) >= MIN_TEXT_INK_SHARE
+    return measure_foreground_ratio(page, boxes) >= MIN_TEXT_FOREGROUND_RATIO
 
 
 def read_drawing(page: Image, language: Language, text_lines: list[Line]) -> list[Line]:
-    """Return the prose among `text_lines`, then the labels on the rest of the page."""
+    """Return the prose among `text_lines` and the labels on the rest of the page, top first."""
     prose = [
         line for line in text_lines if is_prose(line) and line.confidence >= MIN_CAPTION_CONFIDENCE
     ]
-    return prose + read_labels(erase_boxes(page, *(line.box for line in prose)), language)
+    labels = read_labels(erase_boxes(page, *(line.box for line in prose)), language)
+    return sorted(prose + labels, key=lambda line: line.box.top)
 
 
 class TesseractRecognizer:
@@ -91,7 +99,8 @@ class TesseractRecognizer:
         page = page.rotate(detection.rotation, expand=True)
         models = choose_models(detection.language, language)
         lines = read_text_lines(page, detection.language, models)
-        is_drawing = not is_text_page(page, lines)
-        if is_drawing:
-            lines = read_drawing(page, detection.language, lines)
-        return RecognizedPage("\n".join(line.text for line in lines), is_drawing)
+        if is_text_page(page, lines):
+            texts = arrange_lines([TextBox(line.text, *line.box) for line in lines])
+            return RecognizedPage("\n".join(texts), is_drawing=False)
+        labels = read_drawing(page, detection.language, lines)
+        return RecognizedPage("\n".join(label.text for label in labels), is_drawing=True)
