@@ -62,3 +62,9 @@ def test_right_part_of_a_scanned_header_leaves_the_body():
         "a hinge",
         "and a pin",
     ]
+
+
+def test_first_lines_of_two_chinese_columns_are_no_header():
+    lines = [build_line("1.一种机臂", 50, 0), build_line("铰链", 50, 1), build_line("套筒", 320, 0)]
+
+    assert arrange_lines(lines) == ["1.一种机臂", "铰链", "套筒"]

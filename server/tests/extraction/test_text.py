@@ -83,3 +83,9 @@ def test_korean_word_split_between_syllables_is_rejoined():
 
 def test_paragraph_continues_on_the_next_page():
     assert reflow_pages([LONG_LINE, "arm.", "A pin."]) == f"{LONG_LINE} arm.\n\nA pin."
+
+
+def test_korean_ending_on_the_next_line_is_rejoined():
+    line = "슬리브가 힌지 위로 미끄러지도록 스프링을 씁"
+
+    assert reflow_pages([f"{line}\n니다."]) == f"{line}니다."

@@ -12,6 +12,7 @@ from wherein.core.errors import ApiError, NotFoundError
 from wherein.core.limits import MAX_DOCUMENT_LENGTH
 from wherein.core.rate_limits import HOUR, enforce_rate_limit
 from wherein.core.settings import Settings
+from wherein.core.text_length import validate_text_length
 from wherein.credits.service import lock_user
 from wherein.integrations.file_storage import FileStorage
 from wherein.models.attachments import Attachment, AttachmentKind, AttachmentStatus
@@ -59,9 +60,7 @@ async def get_preview(session: AsyncSession, user_id: UUID, attachment_id: UUID)
 
 
 def correct_text(attachment: Attachment, text: str) -> None:
-    if len(text) > MAX_DOCUMENT_LENGTH:
-        message = f"extractedText must be at most {MAX_DOCUMENT_LENGTH} characters, got {len(text)}"
-        raise ApiError(422, "text_too_long", message, limit=MAX_DOCUMENT_LENGTH, length=len(text))
+    validate_text_length(len(text), MAX_DOCUMENT_LENGTH)
     attachment.extracted_text = text
     attachment.character_count = len(text)
 

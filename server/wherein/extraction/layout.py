@@ -20,8 +20,8 @@ MAX_GUTTER_RATIO = 0.025
 MIN_FULL_LINE_COUNT = 5
 MIN_FULL_LINE_RATIO = 0.3
 MAX_HEADER_LINE_COUNT = 2
-# A publication number with its date, or the column numbers.
-HEADER_LINE = re.compile(r"(?!.*\b[a-z]{2}).*\d")
+# A publication number with its date, or the column numbers: no lowercase or CJK word.
+HEADER_LINE = re.compile(r"(?!.*(?:\b[a-z]{2}|[\u3040-\ud7a3])).*\d")
 
 
 @dataclass(frozen=True)

@@ -16,6 +16,10 @@ LATIN_WORD = re.compile(r"[a-z]+(?:-[a-z]+)*")
 WRAPPED_LATIN_WORDS = re.compile(rf"\b([A-Za-z]{{2,}}){LINE_WRAP}([A-Za-z]{{2,}})")
 WRAPPED_SYLLABLES = re.compile(f"([가-힣]){LINE_WRAP}([가-힣])")
 SYLLABLE_PAIR = re.compile("(?=([가-힣] ?[가-힣]))")
+# Particles and verb endings, which never start a word.
+KOREAN_SUFFIX = re.compile(
+    r"(?:[은는을를의에와과가로고며다서여게된될]|으로|에서|되[는어고며]|하[여고며]|[습합입됩]?니다)\b"
+)
 MIN_SPLIT_WORD_RATIO = 0.25
 
 WIDE_CHARACTER = re.compile("[\u2e80-\ud7a3\uf900-\ufaff\uff00-\uff60]")
@@ -86,7 +90,8 @@ def join_split_korean_words(text: str) -> str:
 
     def join_syllables(match: re.Match[str]) -> str:
         joined, spaced = "".join(match.groups()), " ".join(match.groups())
-        return joined if pair_counts[joined] > pair_counts[spaced] else match[0]
+        is_suffix = KOREAN_SUFFIX.match(text, match.start(2))
+        return joined if is_suffix or pair_counts[joined] > pair_counts[spaced] else match[0]
 
     result, wrap_count = WRAPPED_SYLLABLES.subn(join_syllables, text)
     # In a document that wraps only between words, the few joins would all be errors.
