@@ -15,6 +15,7 @@ from wherein.core.body_limit import BodyLimitMiddleware
 from wherein.core.database import create_database_engine, create_session_factory
 from wherein.core.error_handlers import register_error_handlers
 from wherein.core.errors import ErrorResponse
+from wherein.core.response_headers import PrivateResponseMiddleware
 from wherein.core.settings import Settings
 from wherein.credits.router import router as credits_router
 from wherein.documents.router import router as documents_router
@@ -66,6 +67,7 @@ def build_api() -> FastAPI:
         app.include_router(router)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(PrivateResponseMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=3)
     return app
 

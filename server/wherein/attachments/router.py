@@ -26,7 +26,6 @@ from wherein.core.errors import ApiError
 
 router = APIRouter(tags=["attachments"])
 
-PRIVATE_FILE_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
 UPLOAD_SCHEMA = AttachmentUpload.model_json_schema(ref_template="#/components/schemas/{model}")
 del UPLOAD_SCHEMA["$defs"]
 UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
@@ -84,7 +83,7 @@ async def download_attachment(
         # An OSError here becomes a 503; FileResponse's own stat would turn it into a 500.
         stat_result=await asyncio.to_thread(path.stat),
         # As a header, the type of a text file gets no charset, which may not be UTF-8.
-        headers=PRIVATE_FILE_HEADERS | {"Content-Type": attachment.media_type},
+        headers={"Content-Type": attachment.media_type},
         filename=attachment.filename,
     )
 
@@ -94,7 +93,7 @@ async def get_attachment_preview(
     attachment_id: UUID, user: CurrentUser, session: Session
 ) -> Response:
     preview = await service.get_preview(session, user.id, attachment_id)
-    return Response(preview, media_type="image/jpeg", headers=PRIVATE_FILE_HEADERS)
+    return Response(preview, media_type="image/jpeg")
 
 
 @router.get("/attachments/{attachment_id}/text")

@@ -34,7 +34,6 @@ async def export_run(
     file = await service.export_run(session, user.id, run_id, file_format, part)
     headers = {
         "Content-Disposition": format_content_disposition(file.filename),
-        "Cache-Control": "no-store",
     }
     return Response(file.content, media_type=MEDIA_TYPES[file_format], headers=headers)
 
