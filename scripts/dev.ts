@@ -39,7 +39,13 @@ async function main(): Promise<void> {
   );
   if (!(await waitUntilHealthy(api, `http://127.0.0.1:${API_PORT}`))) return;
 
-  const expoArguments = [require.resolve("expo/bin/cli"), "start", "dev", ...process.argv.slice(2)];
+  const expoArguments = [
+    require.resolve("expo/bin/cli"),
+    "start",
+    "dev",
+    "--dev-client",
+    ...process.argv.slice(2),
+  ];
   superviseChild(
     spawn(process.execPath, expoArguments, {
       cwd: path.join(__dirname, "../mobile"),
