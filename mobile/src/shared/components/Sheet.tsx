@@ -12,7 +12,11 @@ import {
   View,
 } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardController,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -39,7 +43,7 @@ interface SheetProps {
   title: string;
   /** Mounted only while the sheet is shown, so its state resets between openings. */
   children: ReactNode;
-  /** Stay visible above and below the content. In a short window they scroll with it. */
+  /** Stay visible above and below the content. In a short window they can scroll with it. */
   header?: ReactNode;
   footer?: ReactNode;
   /** Stops the user from dismissing the sheet, such as while its request is pending. */
@@ -153,8 +157,21 @@ function SheetPanel({
           <SheetBody {...bodyProps} />
         </Animated.View>
       </KeyboardAvoidingView>
+      <TouchBlocker />
     </GestureHandlerRootView>
   );
+}
+
+/** Covers an opening sheet, whose confirm button slides under the second tap of a double tap. */
+function TouchBlocker(): ReactNode {
+  const [isSliding, setIsSliding] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSliding(false), OPEN_TIMING.duration);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return isSliding && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 function SheetBody({
@@ -164,6 +181,9 @@ function SheetBody({
 }: Pick<SheetProps, "header" | "footer" | "children">): ReactNode {
   const styles = useStyles();
   const isWindowShort = useIsWindowShort();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // The header cannot move with the keyboard too: that would remount its focused input.
+  const isFooterFixed = !(isWindowShort && isKeyboardVisible);
   const headerView = !!header && <View style={styles.content}>{header}</View>;
   const footerView = !!footer && <View style={[styles.content, styles.footer]}>{footer}</View>;
   return (
@@ -172,9 +192,9 @@ function SheetBody({
       <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
         {isWindowShort && headerView}
         <View style={styles.content}>{children}</View>
-        {isWindowShort && footerView}
+        {!isFooterFixed && footerView}
       </ScrollView>
-      {!isWindowShort && footerView}
+      {isFooterFixed && footerView}
     </>
   );
 }
