@@ -1,13 +1,16 @@
+import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { BackHandler } from "react-native";
 
 /** Makes Android's back button call `onBack` instead of closing the screen. */
 export function useHardwareBack(onBack: () => void): void {
+  const isFocused = useIsFocused();
   useEffect(() => {
+    if (!isFocused) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       onBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [isFocused, onBack]);
 }

@@ -64,7 +64,8 @@ export function CropFrame({ size, area, onChange }: CropFrameProps): ReactNode {
         >
           <View
             accessible
-            role="slider"
+            // iOS gives `role="slider"` no adjustable trait.
+            accessibilityRole="adjustable"
             aria-label={t(`capture.crop.${corner.name}`)}
             aria-valuemin={0}
             aria-valuemax={100}

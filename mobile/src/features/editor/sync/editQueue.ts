@@ -17,8 +17,6 @@ import {
 
 export const AUTOSAVE_DELAY_MS = 700;
 export const RETRY_DELAY_MS = 5_000;
-// Android cannot read back a row over about 2 MB, and a code unit takes up to 3 bytes.
-const MAX_ITEM_LENGTH = 600_000;
 // After any other failure, a 401 included, the same request can still succeed.
 const REFUSAL_STATUSES = [404, 409, 413, 422];
 
@@ -39,19 +37,13 @@ function sendText(edit: TextEdit, { requestId, text }: SaveRequest): Promise<Doc
   );
 }
 
-async function storeEdit(
+function storeEdit(
   storage: UserStorage,
   key: string,
   edit: PendingEdit | undefined,
 ): Promise<void> {
   if (!edit || isForDeletedDocument(edit)) return storage.removeItem(key);
-  const value = JSON.stringify(edit);
-  if (value.length > MAX_ITEM_LENGTH) {
-    throw new Error(
-      `stored edit must have at most ${MAX_ITEM_LENGTH} code units, got ${value.length}`,
-    );
-  }
-  return storage.setItem(key, value);
+  return storage.setItem(key, JSON.stringify(edit));
 }
 
 /** One user's typed text, kept on the device until the server has confirmed it. */

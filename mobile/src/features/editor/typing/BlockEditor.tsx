@@ -4,7 +4,7 @@ import { TextInput } from "react-native";
 
 import type { Schemas } from "@/core/api";
 import type { Document } from "@/core/api/documents";
-import { createStyles, getTextStyle, spacing, useColors } from "@/core/theme";
+import { createStyles, getTextStyle, spacing, useInputColors } from "@/core/theme";
 import { Screen, ScrollBody } from "@/shared/components";
 
 import { getBlockLabel } from "../blocks";
@@ -37,7 +37,7 @@ export function BlockEditor({
 }: BlockEditorProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useInputColors();
   const { blockId, blockKind, baseClaimIds } = initialEdit;
   const { language } = document.body;
   // Like the text, the title keeps the numbering with which the editor opened.
@@ -88,8 +88,7 @@ export function BlockEditor({
           scrollEnabled={false}
           maxFontSizeMultiplier={2}
           placeholder={t(blockKind === "claim" ? "editor.claimPlaceholder" : "editor.placeholder")}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.accent}
+          {...inputColors}
           style={[getTextStyle("document", language), styles.input]}
         />
         <BlockFindings
