@@ -165,3 +165,9 @@ def test_reads_japanese_abstract_without_its_subheadings():
     text = "【要約】\n【課題】転倒を防ぐ。\n【解決手段】台座を備える。\n【選択図】図１"
 
     assert parse_application(text, Language.JA).abstract.text == "転倒を防ぐ。\n台座を備える。"
+
+
+def test_taiwanese_list_of_drawings_alone_is_no_description():
+    text = "【申請專利範圍】\n1. 一種支架，包含一底座。\n【圖式簡單說明】\n第1圖為立體圖。"
+
+    assert parse_application(text, Language.ZH_HANT).paragraphs == []

@@ -40,9 +40,10 @@ LEXICON = Lexicon(
         claims=match_cjk_words("申請專利範圍, 發明申請專利範圍, 新型申請專利範圍, 權利要求書"),
         background=match_cjk_words("先前技術"),
         description=match_cjk_words("""說明書, 發明說明書, 發明專利說明書, 發明說明, 技術領域,
-            發明所屬之技術領域, 發明內容, 新型內容, 圖式簡單說明, 實施方式"""),
+            發明所屬之技術領域, 發明內容, 新型內容, 實施方式"""),
+        # A grant gazette prints only the claims and 圖式簡單說明, which is no description.
         other=match_cjk_words("""符號說明, 主要元件符號說明, 圖式, 發明圖式, 代表圖, 指定代表圖,
-            英文, 英文發明名稱, 英文發明摘要, 序列表"""),
+            英文, 英文發明名稱, 英文發明摘要, 序列表, 圖式簡單說明"""),
     ),
     claim_opening=match_cjk_words("一種, 如, 根據, 依據"),
     new_subject=match_cjk_words("一種"),
