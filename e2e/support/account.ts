@@ -18,13 +18,15 @@ export class Account {
   static async create(apiUrl: string, language: Schemas["Language"]): Promise<Account> {
     const email = `inventor-${randomUUID().slice(0, 6)}@example.com`;
     const options = { baseURL: apiUrl, failOnStatusCode: true };
-    const anonymous = await request.newContext(options);
-    await anonymous.post("/auth/code/request", { data: { email, language } });
-    const { code } = await (await anonymous.get("/dev/sign-in-code", { params: { email } })).json();
-    const credentials = await (
-      await anonymous.post("/auth/code/verify", { data: { email, code } })
+    const anonymousApi = await request.newContext(options);
+    await anonymousApi.post("/auth/code/request", { data: { email, language } });
+    const { code } = await (
+      await anonymousApi.get("/dev/sign-in-code", { params: { email } })
     ).json();
-    await anonymous.dispose();
+    const credentials = await (
+      await anonymousApi.post("/auth/code/verify", { data: { email, code } })
+    ).json();
+    await anonymousApi.dispose();
     const extraHTTPHeaders = { Authorization: `Bearer ${credentials.token}`, Connection: "close" };
     return new Account(await request.newContext({ ...options, extraHTTPHeaders }), credentials);
   }

@@ -4,7 +4,7 @@ import { type AddressInfo, createServer } from "node:net";
 
 import { PYTHON_PATH, SERVER_DIRECTORY, waitUntilHealthy } from "../../scripts/apiProcess";
 
-export interface ApiServer {
+interface ApiServer {
   url: string;
   stop: () => Promise<void>;
 }

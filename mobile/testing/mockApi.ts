@@ -24,7 +24,7 @@ export function buildErrorResponse(status: number, code: string, params = {}): R
   return new Response(JSON.stringify({ code, message: code, params }), { status });
 }
 
-/** Replaces `fetch`. An unlisted route answers 404. */
+/** Replaces `fetch`. An unlisted route returns 404. */
 export function mockApi(overrides: MockRoutes = {}): MockApi {
   const routes = { ...DEFAULT_ROUTES, ...overrides };
   const requests: { route: string; body: unknown }[] = [];

@@ -14,7 +14,7 @@ import type {
 import { FAKE_STORE, listFakePlans } from "./prices";
 
 /** Resolves to the key of the chosen label, or to null when the sheet is dismissed. */
-export type ChoicePrompt = <Choice extends string>(
+type ChoicePrompt = <Choice extends string>(
   message: string,
   labels: Record<Choice, string>,
 ) => Promise<Choice | null>;
@@ -47,7 +47,7 @@ function getStorageKey(): string {
   return `fake-billing:${getCustomer()}`;
 }
 
-/** A store without money. Its tokens are the `StoreEvent`s of server/dev/store.py. */
+/** A fake store that charges nothing. Its tokens are the `StoreEvent`s of server/dev/store.py. */
 export class FakeBilling implements BillingService {
   private readonly listeners = new Set<EntitlementListener>();
 

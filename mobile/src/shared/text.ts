@@ -1,3 +1,5 @@
+import type { Language } from "@/core/i18n";
+
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const LINE_BREAK_AFTER_UNSPACED_SCRIPT = /([\u3001-\u30FF\u4E00-\u9FFF\uFF01-\uFF5E])\n/g;
 
@@ -14,4 +16,8 @@ export function joinLines(text: string): string {
 /** Joins the parts of a detail line, such as "4 runs · Updated today", and skips empty ones. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
+}
+
+export function hasWordSpaces(language: Language): boolean {
+  return language === "en" || language === "ko";
 }

@@ -1,7 +1,14 @@
 /** Cache changes that span several resources. Removing a query also erases it from the device. */
+import type { QueryKey } from "@tanstack/react-query";
+
 import { queryClient } from "./queryClient";
 import { queryKeys } from "./queryKeys";
 import type { Run } from "./runs";
+
+/** For pull-to-refresh. Without `queryKey`, refetches every active query. */
+export function refetchActiveQueries(queryKey?: QueryKey): Promise<void> {
+  return queryClient.refetchQueries({ queryKey, type: "active" });
+}
 
 /** Refreshes what changes when a run of the project starts, finishes or is deleted. */
 export function invalidateRunLists(projectId: string): void {

@@ -5,12 +5,11 @@ import { callApi, type Schemas } from "@/core/api";
 
 export type ClientConfig = Schemas["ClientConfig"];
 
-export const clientConfigKey = ["client-config"];
 export const ClientConfigContext = createContext<ClientConfig | null>(null);
 
 export function useClientConfigQuery(): UseQueryResult<ClientConfig> {
   return useQuery({
-    queryKey: clientConfigKey,
+    queryKey: ["client-config"],
     queryFn: () => callApi((api) => api.GET("/client-config")),
   });
 }

@@ -16,7 +16,7 @@ async function writeRow(key: string, value: string): Promise<void> {
 }
 
 /** Logs a failure, so that a caller need not await `write`. One that does still gets the error. */
-function logFailure(write: Promise<void>): Promise<void> {
+function logWriteFailure(write: Promise<void>): Promise<void> {
   write.catch((error: unknown) => console.warn("device storage write failed", error));
   return write;
 }
@@ -48,12 +48,12 @@ export class UserStorage {
 
   setItem(name: string, value: string): Promise<void> {
     this.items.set(name, value);
-    return logFailure(writeRow(this.keyPrefix + name, value));
+    return logWriteFailure(writeRow(this.keyPrefix + name, value));
   }
 
   removeItem(name: string): Promise<void> {
     this.items.delete(name);
-    return logFailure(AsyncStorage.removeItem(this.keyPrefix + name));
+    return logWriteFailure(AsyncStorage.removeItem(this.keyPrefix + name));
   }
 
   /** Removes the items whose name contains `namePart`, such as the ID of a deleted project. */

@@ -1,4 +1,4 @@
-export { type ColorName, type Colors, type Tone, toneColors } from "./colors";
+export { type ColorName, type Tone, toneColors } from "./colors";
 export {
   MAX_COLUMN_WIDTH,
   MIN_TOUCH_SIZE,

@@ -6,9 +6,9 @@ import Scale from "lucide-react-native/icons/scale";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { queryClient } from "@/core/api";
+import { refetchActiveQueries } from "@/core/api/cacheUpdates";
 import { useSession } from "@/core/auth";
 import { appVersion } from "@/core/config/appConfig";
 import { routes } from "@/core/navigation";
@@ -18,11 +18,10 @@ import { excludeExpired, PlanSummary, useSubscriptionQuery } from "@/features/pl
 import {
   Column,
   ListRow,
-  pageColumnStyle,
-  PageTitle,
   Screen,
   ScrollBody,
   SectionTitle,
+  TabHeader,
   Text,
   Wordmark,
 } from "@/shared/components";
@@ -37,17 +36,9 @@ const APP_PAGES = [
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { email } = useSession().user;
-  const header = (
-    <View style={[pageColumnStyle, styles.header]}>
-      <PageTitle title={t("common.tabs.account")} />
-    </View>
-  );
   return (
-    <Screen header={header}>
-      <ScrollBody
-        onRefresh={() => queryClient.refetchQueries({ type: "active" })}
-        style={styles.body}
-      >
+    <Screen header={<TabHeader title={t("common.tabs.account")} />}>
+      <ScrollBody onRefresh={refetchActiveQueries} style={styles.body}>
         <PlanSummary />
         <SectionTitle title={t("account.billing")} />
         <BillingRows />
@@ -101,7 +92,6 @@ function BillingRows(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
   body: { paddingTop: spacing.sm },
   footer: { flexGrow: 1, paddingTop: spacing.xl },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useSession } from "@/core/auth";
 import { spacing } from "@/core/theme";
-import { useCheckout, useSubscriptionQuery } from "@/features/plans";
+import { isRenewing, useCheckout, useSubscriptionQuery } from "@/features/plans";
 import {
   BulletList,
   Button,
@@ -80,8 +80,7 @@ function SubscriptionWarning(): ReactNode {
   const subscription = useSubscriptionQuery().data;
   const checkout = useCheckout();
   const isOffline = useOfflineReason() !== undefined;
-  if (subscription === null || subscription?.status === "expired") return null;
-  if (subscription?.renewal === null) return null;
+  if (subscription !== undefined && !isRenewing(subscription)) return null;
   return (
     <Notice
       icon={CreditCard}

@@ -3,7 +3,6 @@ import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { useSession } from "@/core/auth";
 import { setLanguage, useLanguage } from "@/core/i18n";
@@ -16,7 +15,7 @@ import {
   LANGUAGE_OPTIONS,
   ListRow,
   NavigationBar,
-  OptionRow,
+  OptionList,
   PageTitle,
   Screen,
   ScrollBody,
@@ -39,16 +38,12 @@ export function SettingsScreen(): ReactNode {
       <ScrollBody>
         <PageTitle title={t("account.settings.title")} />
         <SectionTitle title={t("common.language")} />
-        <View role="radiogroup" aria-label={t("common.language")}>
-          {LANGUAGE_OPTIONS.map(({ value, label }) => (
-            <OptionRow
-              key={value}
-              label={label}
-              isSelected={value === language}
-              onPress={() => setLanguage(value)}
-            />
-          ))}
-        </View>
+        <OptionList
+          title={t("common.language")}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={setLanguage}
+        />
         <Text variant="caption" color="textMuted" style={{ marginTop: spacing.sm }}>
           {t("account.settings.languageHint")}
         </Text>

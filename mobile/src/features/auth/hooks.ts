@@ -17,7 +17,7 @@ export function clearUnlinkedIdentity(): void {
   useUnlinkedIdentity.setState(null, true);
 }
 
-/** A device on which no language was chosen takes the account's. */
+/** Without a language preference on the device, the account's language applies. */
 async function completeSignIn(
   services: Services,
   credentials: Schemas["SignInResponse"],

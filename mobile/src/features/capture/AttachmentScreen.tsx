@@ -24,7 +24,7 @@ import {
 
 import { useAttachmentQuery, useShareAttachmentMutation } from "./hooks";
 import { AttachmentBody } from "./review/AttachmentBody";
-import { DeleteSheet } from "./review/DeleteSheet";
+import { DeleteAttachmentSheet } from "./review/DeleteAttachmentSheet";
 import { type Corrections, useCorrections } from "./review/useCorrections";
 
 export function AttachmentScreen(): ReactNode {
@@ -69,7 +69,7 @@ function AttachmentDetail({ attachment }: { attachment: AttachmentWithText }): R
       footer={footer}
     >
       <AttachmentBody attachment={attachment} corrections={corrections} />
-      <DeleteSheet
+      <DeleteAttachmentSheet
         controller={deleteSheet}
         action="delete"
         attachment={attachment}

@@ -4,11 +4,12 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { routes } from "@/core/navigation";
+import { toggleItem } from "@/shared/arrays";
 import {
   Button,
   ListRow,
-  OptionRow,
   SectionFallback,
+  SelectableRow,
   Sheet,
   Text,
   useOfflineReason,
@@ -27,7 +28,7 @@ interface AttachmentSelectorProps {
 }
 
 /**
- * Keeps the selection in step with the project: drops deleted attachments, and selects one that is
+ * Keeps the selection in sync with the project: drops deleted attachments, and selects one that is
  * added through the returned function once it is ready.
  */
 function useSelectionSync({
@@ -73,11 +74,6 @@ function ProjectAttachmentSelector(props: AttachmentSelectorProps): ReactNode {
   const sheet = useSheet();
   const count = selectedIds.length;
 
-  function toggleAttachment(id: string): void {
-    const otherIds = selectedIds.filter((selectedId) => selectedId !== id);
-    onChange(selectedIds.includes(id) ? otherIds : [...selectedIds, id]);
-  }
-
   return (
     <>
       <ValueRow
@@ -93,14 +89,14 @@ function ProjectAttachmentSelector(props: AttachmentSelectorProps): ReactNode {
         {!query.data && <SectionFallback query={query} />}
         {query.data?.length === 0 && <Text color="textSecondary">{t("capture.empty")}</Text>}
         {query.data?.map((attachment) => (
-          <OptionRow
+          <SelectableRow
             key={attachment.id}
             shape="checkbox"
             label={attachment.filename}
             description={formatAttachmentDetails(attachment)}
             isSelected={selectedIds.includes(attachment.id)}
             disabled={attachment.status !== "ready" && !selectedIds.includes(attachment.id)}
-            onPress={() => toggleAttachment(attachment.id)}
+            onPress={() => onChange(toggleItem(selectedIds, attachment.id))}
           />
         ))}
         <ListRow

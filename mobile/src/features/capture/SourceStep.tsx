@@ -50,10 +50,10 @@ export function SourceStep({ projectId, upload, onPicked }: SourceStepProps): Re
   const { uploader } = useServices();
   const { maxAttachmentBytes, maxAttachmentCount } = useClientConfig().limits;
   const offlineReason = useOfflineReason();
-  const isFull = (useAttachmentsQuery(projectId).data?.length ?? 0) >= maxAttachmentCount;
+  const isAtLimit = (useAttachmentsQuery(projectId).data?.length ?? 0) >= maxAttachmentCount;
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
-  async function openSource(source: FileSource): Promise<void> {
+  async function pickFromSource(source: FileSource): Promise<void> {
     upload.reset();
     if (source !== "file" && !(await uploader.requestAccess(source))) {
       return setDeniedSource(source);
@@ -62,13 +62,13 @@ export function SourceStep({ projectId, upload, onPicked }: SourceStepProps): Re
     const file = await pickFile(source);
     if (file) await onPicked(file);
   }
-  const picking = useMutation({ mutationFn: openSource });
+  const pickMutation = useMutation({ mutationFn: pickFromSource });
 
   return (
     <Screen header={<NavigationBar isModal title={t("capture.add")} />}>
       <ScrollBody style={{ paddingTop: spacing.sm, gap: spacing.sm }}>
         {deniedSource && <PermissionNotice source={deniedSource} />}
-        {isFull && (
+        {isAtLimit && (
           <Notice
             icon={Paperclip}
             tone="warning"
@@ -85,17 +85,22 @@ export function SourceStep({ projectId, upload, onPicked }: SourceStepProps): Re
                 limit: maxAttachmentBytes / MEGABYTE,
               })}
               leading={
-                <IconTile icon={icon} isBusy={picking.isPending && picking.variables === source} />
+                <IconTile
+                  icon={icon}
+                  isBusy={pickMutation.isPending && pickMutation.variables === source}
+                />
               }
               hasChevron
-              disabled={!!offlineReason || isFull || upload.isPending || picking.isPending}
-              onPress={() => picking.mutate(source)}
+              disabled={!!offlineReason || isAtLimit || upload.isPending || pickMutation.isPending}
+              onPress={() => pickMutation.mutate(source)}
             />
           ))}
           <UploadCard upload={upload} />
         </Column>
         <DisabledReason reason={offlineReason} />
-        <InlineError error={picking.isError && t(`capture.sources.${picking.variables}.failed`)} />
+        <InlineError
+          error={pickMutation.isError && t(`capture.sources.${pickMutation.variables}.failed`)}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -3,8 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Credits } from "@/core/api/credits";
-import type { Subscription } from "@/core/api/subscription";
-import { i18n } from "@/core/i18n";
 import { routes } from "@/core/navigation";
 import { excludeExpired, useSubscriptionQuery } from "@/features/plans";
 import {
@@ -21,11 +19,12 @@ import {
   Skeleton,
   Text,
 } from "@/shared/components";
-import { formatDate, formatNumber } from "@/shared/format";
+import { formatNumber } from "@/shared/format";
 
 import { useCreditsQuery } from "./hooks";
 import { LedgerRow } from "./LedgerRow";
 import { LotRow } from "./LotRow";
+import { formatNextRefill } from "./refill";
 
 export function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -59,15 +58,6 @@ export function CreditsScreen(): ReactNode {
       )}
     </Screen>
   );
-}
-
-function formatNextRefill(current: Subscription | null): string {
-  if (!current) return i18n.t("credits.refill.noPlan");
-  const tier = i18n.t(`plans.tiers.${current.tier}`);
-  if (current.status === "past_due") return i18n.t("credits.refill.paused", { tier });
-  if (!current.nextGrant) return i18n.t("credits.refill.none", { tier });
-  const { amount, dueAt } = current.nextGrant;
-  return i18n.t("credits.refill.next", { tier, amount, date: formatDate(dueAt) });
 }
 
 function CreditsHeader({ credits: { balance, lots } }: { credits: Credits }): ReactNode {

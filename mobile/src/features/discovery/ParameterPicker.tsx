@@ -5,9 +5,9 @@ import { View } from "react-native";
 import {
   Button,
   EmptyState,
-  OptionRow,
   SearchField,
   SectionFallback,
+  SelectableRow,
   Sheet,
   useSheet,
   ValueRow,
@@ -99,7 +99,7 @@ function ParameterList({
   return (
     <View role="radiogroup">
       {parameters.map(({ number, name, explanation }) => (
-        <OptionRow
+        <SelectableRow
           key={number}
           label={`${number}. ${name}`}
           description={explanation}

@@ -11,7 +11,7 @@ export type Block = Schemas["Block"];
 
 type SectionKind = Schemas["SectionKind"] | "abstract";
 
-export interface OutlineSection {
+interface OutlineSection {
   /** The row key of the heading. A block ID has no colon, so the two cannot collide. */
   key: string;
   kind: SectionKind;

@@ -2,12 +2,13 @@ import { useCallback, useMemo, useState } from "react";
 
 import type { DraftDocument } from "@/core/api/documents";
 import { useHasTwoPanes } from "@/core/theme";
+import { toggleItem } from "@/shared/arrays";
 
 import { type ClaimNode, flattenClaimTree, listAncestorIds } from "./claims/claimTree";
 import { type DraftTab, findTab } from "./outline";
 
 /** The row to scroll to and highlight. Each request is a new object, even for the same row. */
-export interface ScrollTarget {
+interface ScrollTarget {
   /** A block ID or a section key. */
   rowKey: string;
 }
@@ -42,9 +43,7 @@ export function useDraftNavigation(document: DraftDocument): DraftNavigation {
   }
 
   const toggleClaim = useCallback((claimId: string) => {
-    setCollapsedIds((ids) =>
-      ids.includes(claimId) ? ids.filter((id) => id !== claimId) : [...ids, claimId],
-    );
+    setCollapsedIds((ids) => toggleItem(ids, claimId));
   }, []);
 
   function selectTab(nextTab: DraftTab): void {

@@ -17,7 +17,7 @@ interface ToolMenuItems {
   textRequest: Pick<UseMutationResult, "isPending" | "error">;
 }
 
-/** The menu items that hand the edited draft to another tool. */
+/** The menu items that pass the edited draft to another tool. */
 export function useToolMenuItems(
   run: Run,
   document: DraftDocument | undefined,

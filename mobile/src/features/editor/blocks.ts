@@ -64,9 +64,9 @@ export function getBlockLabel(document: Document, blockId: string): string {
 
 /** Abbreviates runs of ascending numbers: "2, 5–7". */
 export function formatNumberRanges(numbers: number[]): string {
-  const firsts = numbers.filter((number, index) => numbers[index - 1] !== number - 1);
-  const lasts = numbers.filter((number, index) => numbers[index + 1] !== number + 1);
-  return firsts
-    .map((first, index) => (first === lasts[index] ? first : `${first}–${lasts[index]}`))
+  const rangeStarts = numbers.filter((number, index) => numbers[index - 1] !== number - 1);
+  const rangeEnds = numbers.filter((number, index) => numbers[index + 1] !== number + 1);
+  return rangeStarts
+    .map((start, index) => (start === rangeEnds[index] ? start : `${start}–${rangeEnds[index]}`))
     .join(i18n.t("common.listSeparator"));
 }

@@ -5,7 +5,7 @@ import type { Schemas } from "@/core/api";
 import { Column, SectionTitle, Text } from "@/shared/components";
 import { joinDetails } from "@/shared/text";
 
-/** The checks that could not run, by reason, so that none is taken for passed. */
+/** The checks that could not run, by reason, so that none appears to have passed. */
 export function SkippedChecks({ checks }: { checks: Schemas["SkippedCheck"][] }): ReactNode {
   const { t } = useTranslation();
   if (checks.length === 0) return null;

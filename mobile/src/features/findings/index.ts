@@ -1,5 +1,5 @@
 export { FindingCard } from "./FindingCard";
-export { buildFindingMarks, SEVERITIES, SEVERITY_TONES } from "./marks";
+export { buildFindingMarks, SEVERITIES, sortBySeverity } from "./marks";
 export { FindingTag, SeverityTag } from "./SeverityTag";
 export { SkippedChecks } from "./SkippedChecks";
 export { useFindingText } from "./useFindingText";

@@ -17,13 +17,18 @@ const CONTEXT_LENGTH = 18;
 const PARTIAL_FIRST_WORD = /^(?:[A-Za-z0-9]+|[\uDC00-\uDFFF])?[\s,;:.]*/;
 const PARTIAL_LAST_WORD = /[\s,;:.]*(?:[A-Za-z0-9]+|[\uD800-\uDBFF])?$/;
 
-/** The most severe findings come first, so that their tone wins where spans overlap. */
-export function buildFindingMarks(findings: Pick<Finding, "severity" | "span">[]): TextMark[] {
+export function sortBySeverity<Item extends { severity: Severity }>(findings: Item[]): Item[] {
   return SEVERITIES.flatMap((severity) =>
-    findings
-      .filter((finding) => finding.severity === severity)
-      .map(({ span }) => ({ ...span, tone: SEVERITY_TONES[severity] })),
+    findings.filter((finding) => finding.severity === severity),
   );
+}
+
+/** The most severe findings come first, so that their tone takes precedence where spans overlap. */
+export function buildFindingMarks(findings: Pick<Finding, "severity" | "span">[]): TextMark[] {
+  return sortBySeverity(findings).map(({ span, severity }) => ({
+    ...span,
+    tone: SEVERITY_TONES[severity],
+  }));
 }
 
 /** The finding's excerpt, marked, between a few words of `blockText` if that is given. */

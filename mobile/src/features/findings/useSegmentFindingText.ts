@@ -4,7 +4,7 @@ import type { Schemas } from "@/core/api";
 
 import type { FindingText } from "./useFindingText";
 
-/** Words a difference between a segment's source and its translation. */
+/** Formats the message for a difference between a segment's source and its translation. */
 export function useSegmentFindingText({
   code,
   sourceExcerpt,

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { queryClient } from "@/core/api";
+import { refetchActiveQueries } from "@/core/api/cacheUpdates";
 import { routes } from "@/core/navigation";
 import { createStyles, spacing } from "@/core/theme";
 import { useCreditsQuery } from "@/features/credits";
@@ -13,12 +13,11 @@ import { CreateProjectSheet, formatProjectDetails, useProjectsQuery } from "@/fe
 import {
   Icon,
   ListRow,
-  pageColumnStyle,
-  PageTitle,
   Screen,
   ScrollBody,
   SectionFallback,
   SectionTitle,
+  TabHeader,
   Text,
   Touchable,
   useSheet,
@@ -33,17 +32,9 @@ const RECENT_PROJECT_COUNT = 4;
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const header = (
-    <View style={[pageColumnStyle, styles.header]}>
-      <PageTitle title={<Wordmark />} trailing={<BalanceButton />} />
-    </View>
-  );
   return (
-    <Screen header={header}>
-      <ScrollBody
-        onRefresh={() => queryClient.refetchQueries({ type: "active" })}
-        style={styles.body}
-      >
+    <Screen header={<TabHeader title={<Wordmark />} trailing={<BalanceButton />} />}>
+      <ScrollBody onRefresh={refetchActiveQueries} style={styles.body}>
         <SectionTitle title={t("home.tools")} detail={t("home.costInCredits")} />
         <ToolGrid />
         <RecentProjects />
@@ -119,7 +110,6 @@ function RecentProjects(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  header: { paddingBottom: spacing.sm },
   body: { marginTop: -spacing.sm },
   balanceTarget: { paddingVertical: spacing.xs },
   balance: {

@@ -22,33 +22,33 @@ const PURCHASE_ACTIONS: PlanAction[] = ["subscribe", "upgrade", "changeAtRenewal
 
 interface CheckoutFooterProps {
   plan: Plan;
-  current: Subscription | null;
+  currentPlan: Subscription | null;
   checkout: Checkout;
 }
 
-function formatAction(action: PlanAction, plan: Plan, current: Subscription | null): string {
-  if (action === "changeAtRenewal" && plan.tier === current?.tier) {
+function formatAction(action: PlanAction, plan: Plan, currentPlan: Subscription | null): string {
+  if (action === "changeAtRenewal" && plan.tier === currentPlan?.tier) {
     return i18n.t(`plans.actions.changeInterval.${plan.interval}`);
   }
-  if (action === "none" && !isSamePlan(plan, current)) return i18n.t("plans.actions.scheduled");
+  if (action === "none" && !isSamePlan(plan, currentPlan)) return i18n.t("plans.actions.scheduled");
   return i18n.t(`plans.actions.${action}`, { tier: i18n.t(`plans.tiers.${plan.tier}`) });
 }
 
-function useStoreDisabledReason({ plan, current }: CheckoutFooterProps): string | undefined {
+function useStoreDisabledReason({ plan, currentPlan }: CheckoutFooterProps): string | undefined {
   const { t } = useTranslation();
   const { data: storePlans = [], isPending, isError } = useStorePlansQuery();
   const storePlan = findStorePlan(storePlans, plan);
   if (isPending) return t("plans.disabled.loading");
   if (isError || !storePlan) return t("plans.disabled.unavailable");
   // A purchase in this device's store would be a second subscription.
-  const isFromOtherStore = current && current.store !== storePlan.store;
-  return isFromOtherStore ? t(`plans.disabled.${current.store}`) : undefined;
+  const isFromOtherStore = currentPlan && currentPlan.store !== storePlan.store;
+  return isFromOtherStore ? t(`plans.disabled.${currentPlan.store}`) : undefined;
 }
 
 export function CheckoutFooter(props: CheckoutFooterProps): ReactNode {
-  const { plan, current, checkout } = props;
+  const { plan, currentPlan, checkout } = props;
   const { t } = useTranslation();
-  const action = getPlanAction(useClientConfig(), current, plan);
+  const action = getPlanAction(useClientConfig(), currentPlan, plan);
   const isPurchase = PURCHASE_ACTIONS.includes(action);
   const storeReason = useStoreDisabledReason(props);
   const purchaseReason = checkout.isDelayed ? t("plans.disabled.unconfirmed") : storeReason;
@@ -58,7 +58,7 @@ export function CheckoutFooter(props: CheckoutFooterProps): ReactNode {
     <>
       <InlineError error={isRestoreEmpty ? t("plans.nothingToRestore") : checkout.error} />
       <Button
-        label={formatAction(action, plan, current)}
+        label={formatAction(action, plan, currentPlan)}
         disabled={action === "none" || !!disabledReason}
         isLoading={checkout.pendingKind === "purchase"}
         onPress={() =>
@@ -74,7 +74,7 @@ export function CheckoutFooter(props: CheckoutFooterProps): ReactNode {
 
 function RenewalTerms({
   plan,
-  current,
+  currentPlan,
   action,
 }: CheckoutFooterProps & { action: PlanAction }): ReactNode {
   const { t } = useTranslation();
@@ -82,7 +82,7 @@ function RenewalTerms({
   const storePlan = findStorePlan(useStorePlansQuery().data ?? [], plan);
   if (!storePlan) return null;
   const renewal = t(`plans.renewalTerms.${plan.interval}`, { price: storePlan.formattedPrice });
-  const date = current && formatDate(current.currentPeriodEnd);
+  const date = currentPlan && formatDate(currentPlan.currentPeriodEnd);
   const hasStartDate = action === "upgrade" || action === "changeAtRenewal" || action === "none";
   return (
     <Text variant="footnote" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>

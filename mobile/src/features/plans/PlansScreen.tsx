@@ -3,7 +3,7 @@ import Store from "lucide-react-native/icons/store";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { queryClient } from "@/core/api";
+import { refetchActiveQueries } from "@/core/api/cacheUpdates";
 import type { Plan, Subscription } from "@/core/api/subscription";
 import { useClientConfig } from "@/core/config/clientConfig";
 import { navigateBack } from "@/core/navigation";
@@ -43,11 +43,13 @@ export function PlansScreen(): ReactNode {
   );
 }
 
-/** After a short balance, returns to the form once a plan has started, so credits have arrived. */
-function useReturnAfterPurchase({ outcome }: Checkout, current: Subscription | null): void {
+/** With `returnAfterPurchase`, navigates back once the purchased plan has granted its credits. */
+function useReturnAfterPurchase({ outcome }: Checkout, currentPlan: Subscription | null): void {
   const { returnAfterPurchase } = useLocalSearchParams<{ returnAfterPurchase?: string }>();
   const hasStarted =
-    outcome === "purchased" && current?.status === "active" && isSamePlan(current, current.renewal);
+    outcome === "purchased" &&
+    currentPlan?.status === "active" &&
+    isSamePlan(currentPlan, currentPlan.renewal);
   useEffect(() => {
     if (returnAfterPurchase && hasStarted) navigateBack();
   }, [returnAfterPurchase, hasStarted]);
@@ -58,18 +60,17 @@ function LoadedPlans({ subscription }: { subscription: Subscription | null }): R
   const { creditLifetimeDays, tiers } = useClientConfig();
   const storePlans = useStorePlansQuery().data ?? [];
   const checkout = useCheckout();
-  const current = excludeExpired(subscription);
+  const currentPlan = excludeExpired(subscription);
   const [selectedPlan, setSelectedPlan] = useState<Plan>();
-  const { tier, interval } = selectedPlan ?? current?.renewal ?? subscription ?? DEFAULT_PLAN;
-  useReturnAfterPurchase(checkout, current);
+  const { tier, interval } = selectedPlan ?? currentPlan?.renewal ?? subscription ?? DEFAULT_PLAN;
+  useReturnAfterPurchase(checkout, currentPlan);
 
-  const footer = <CheckoutFooter plan={{ tier, interval }} current={current} checkout={checkout} />;
+  const footer = (
+    <CheckoutFooter plan={{ tier, interval }} currentPlan={currentPlan} checkout={checkout} />
+  );
   return (
     <Screen header={<NavigationBar />} footer={footer}>
-      <ScrollBody
-        onRefresh={() => queryClient.refetchQueries({ type: "active" })}
-        style={{ gap: spacing.md }}
-      >
+      <ScrollBody onRefresh={refetchActiveQueries} style={{ gap: spacing.md }}>
         <PageTitle
           title={t("plans.title")}
           subtitle={t("plans.intro", { days: creditLifetimeDays })}
@@ -87,13 +88,13 @@ function LoadedPlans({ subscription }: { subscription: Subscription | null }): R
               key={option.tier}
               plan={{ tier: option.tier, interval }}
               storePlans={storePlans}
-              current={current}
+              currentPlan={currentPlan}
               isSelected={option.tier === tier}
               onSelect={() => setSelectedPlan({ tier: option.tier, interval })}
             />
           ))}
         </Column>
-        <StoreActions checkout={checkout} hasPlan={current !== null} />
+        <StoreActions checkout={checkout} hasPlan={currentPlan !== null} />
       </ScrollBody>
     </Screen>
   );

@@ -13,7 +13,7 @@ import { computeSavingPercent, findStorePlan, getMonthlyCredits } from "./rules"
 interface TierCardProps {
   plan: Plan;
   storePlans: StorePlan[];
-  current: Subscription | null;
+  currentPlan: Subscription | null;
   isSelected: boolean;
   onSelect: () => void;
 }
@@ -21,7 +21,7 @@ interface TierCardProps {
 export function TierCard({
   plan,
   storePlans,
-  current,
+  currentPlan,
   isSelected,
   onSelect,
 }: TierCardProps): ReactNode {
@@ -45,7 +45,7 @@ export function TierCard({
             <Text variant="title" language="en">
               {t(`plans.tiers.${plan.tier}`)}
             </Text>
-            {plan.tier === current?.tier && <Tag label={t("plans.current")} />}
+            {plan.tier === currentPlan?.tier && <Tag label={t("plans.current")} />}
           </Row>
           <Text>{t("plans.monthlyCredits", { credits })}</Text>
           <Text variant="caption" color="textMuted">

@@ -2,7 +2,7 @@ import type { Plan, Subscription, Tier } from "@/core/api/subscription";
 import type { ClientConfig } from "@/core/config/clientConfig";
 import type { StorePlan } from "@/core/services/billing";
 
-export type PlanState = "active" | "ending" | "pastDue" | "expired";
+type PlanState = "active" | "ending" | "pastDue" | "expired";
 
 /** What choosing a plan does. An upgrade starts at once; any other change starts at renewal. */
 export type PlanAction =
@@ -17,6 +17,10 @@ export function getPlanState({ status, renewal }: Subscription): PlanState {
 
 export function excludeExpired(subscription: Subscription | null): Subscription | null {
   return subscription?.status === "expired" ? null : subscription;
+}
+
+export function isRenewing(subscription: Subscription | null): boolean {
+  return !!excludeExpired(subscription)?.renewal;
 }
 
 export function isSamePlan(first: Plan, second: Plan | null): boolean {
@@ -41,16 +45,17 @@ export function computeSavingPercent(storePlans: StorePlan[], tier: Tier): numbe
 
 export function getPlanAction(
   config: ClientConfig,
-  current: Subscription | null,
+  currentPlan: Subscription | null,
   plan: Plan,
 ): PlanAction {
-  if (!current) return "subscribe";
-  const isCurrentPlan = isSamePlan(plan, current);
-  if (current.status === "past_due") {
-    return isSamePlan(plan, current.renewal ?? current) ? "updatePayment" : "subscribe";
+  if (!currentPlan) return "subscribe";
+  const isCurrentPlan = isSamePlan(plan, currentPlan);
+  if (currentPlan.status === "past_due") {
+    return isSamePlan(plan, currentPlan.renewal ?? currentPlan) ? "updatePayment" : "subscribe";
   }
-  if (isSamePlan(plan, current.renewal)) return "none";
-  if (isCurrentPlan) return current.renewal ? "keep" : "resume";
-  const isUpgrade = getMonthlyCredits(config, plan.tier) > getMonthlyCredits(config, current.tier);
+  if (isSamePlan(plan, currentPlan.renewal)) return "none";
+  if (isCurrentPlan) return currentPlan.renewal ? "keep" : "resume";
+  const isUpgrade =
+    getMonthlyCredits(config, plan.tier) > getMonthlyCredits(config, currentPlan.tier);
   return isUpgrade ? "upgrade" : "changeAtRenewal";
 }

@@ -12,7 +12,7 @@ type StoreOutcome = PurchaseOutcome | "restored" | "nothingToRestore" | "managed
 
 export interface Checkout {
   sendRequest: (request: StoreRequest) => void;
-  /** The request that waits for the store, or for the server's first answer. */
+  /** The request that waits for the store, or for the server's first response. */
   pendingKind: StoreRequest["kind"] | undefined;
   /** True while the server has yet to confirm a purchase, after at least one failed attempt. */
   isDelayed: boolean;

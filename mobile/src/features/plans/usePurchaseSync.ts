@@ -59,7 +59,7 @@ async function confirmPurchase(session: Session, purchase: StorePurchase): Promi
     throw error;
   }
   if (!isCurrentSession(session)) return null;
-  // Returning from the store starts a refetch, whose answer can predate the purchase.
+  // Returning from the store starts a refetch, whose response can predate the purchase.
   await queryClient.cancelQueries({ queryKey: queryKeys.subscription });
   queryClient.setQueryData(queryKeys.subscription, subscription);
   await queryClient.invalidateQueries({ queryKey: queryKeys.credits, refetchType: "all" });

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Project } from "@/core/api/projects";
-import { useSession } from "@/core/auth";
 import { useClientConfig } from "@/core/config/clientConfig";
 import { navigateBack } from "@/core/navigation";
 import { spacing } from "@/core/theme";
@@ -19,6 +18,7 @@ import {
   TextField,
   useOfflineReason,
 } from "@/shared/components";
+import { useStoredItem } from "@/shared/useStoredItem";
 import { createTextSchema } from "@/shared/validation";
 
 export function ProjectDescriptionScreen(): ReactNode {
@@ -35,32 +35,20 @@ export function ProjectDescriptionScreen(): ReactNode {
 /** Unsaved text stays on the device, so closing the screen or the app loses nothing. */
 function DescriptionForm({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
-  const { storage } = useSession();
   const limit = useClientConfig().limits.maxDescriptionLength;
   const offlineReason = useOfflineReason();
   const updateProject = useUpdateProjectMutation(project.id);
-  const itemName = `project-description:${project.id}`;
-  const [unsavedText, setUnsavedText] = useState(() => storage.getItem(itemName));
+  const [unsavedText, setUnsavedText] = useStoredItem(`project-description:${project.id}`);
   const description = unsavedText ?? project.description;
   const lengthError = createTextSchema({ max: limit }).safeParse(description).error?.issues[0]
     ?.message;
-
-  function changeText(text: string): void {
-    setUnsavedText(text);
-    void storage.setItem(itemName, text);
-  }
-
-  function clearUnsavedText(): void {
-    setUnsavedText(null);
-    void storage.removeItem(itemName);
-  }
 
   function saveDescription(): void {
     updateProject.mutate(
       { description },
       {
         onSuccess: () => {
-          clearUnsavedText();
+          setUnsavedText(null);
           navigateBack();
         },
       },
@@ -85,7 +73,7 @@ function DescriptionForm({ project }: { project: Project }): ReactNode {
           label={t("projects.descriptionLabel")}
           hint={t("projects.descriptionHint")}
           value={description}
-          onChangeText={changeText}
+          onChangeText={setUnsavedText}
           characterLimit={limit}
           error={lengthError ?? updateProject.error}
           multiline
@@ -94,7 +82,11 @@ function DescriptionForm({ project }: { project: Project }): ReactNode {
           style={{ minHeight: 280 }}
         />
         {description !== project.description && (
-          <TextButton isMuted label={t("projects.discardChanges")} onPress={clearUnsavedText} />
+          <TextButton
+            isMuted
+            label={t("projects.discardChanges")}
+            onPress={() => setUnsavedText(null)}
+          />
         )}
       </ScrollBody>
     </Screen>

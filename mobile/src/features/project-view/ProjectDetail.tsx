@@ -2,7 +2,8 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { queryClient, queryKeys } from "@/core/api";
+import { queryKeys } from "@/core/api";
+import { refetchActiveQueries } from "@/core/api/cacheUpdates";
 import type { Project } from "@/core/api/projects";
 import { routes } from "@/core/navigation";
 import { AttachmentsSection } from "@/features/capture";
@@ -35,9 +36,7 @@ export function ProjectDetail({
     <ListBody
       data={runsQuery.data}
       renderItem={({ item }) => <RunRow run={item} />}
-      onRefresh={() =>
-        queryClient.refetchQueries({ queryKey: queryKeys.project(project.id), type: "active" })
-      }
+      onRefresh={() => refetchActiveQueries(queryKeys.project(project.id))}
       onEndReached={() =>
         runsQuery.hasNextPage && runsQuery.fetchNextPage({ cancelRefetch: false })
       }

@@ -3,9 +3,8 @@ import type { ReactNode } from "react";
 
 import { hasErrorCode } from "@/core/api";
 import { navigateBack } from "@/core/navigation";
-import { spacing } from "@/core/theme";
 import { ProjectMenuButton, useProjectQuery } from "@/features/projects";
-import { Column, NavigationBar, QueryFallback, Screen } from "@/shared/components";
+import { NavigationBar, QueryFallback, Screen } from "@/shared/components";
 
 import { ProjectDetail } from "./ProjectDetail";
 import { StartToolButton } from "./StartToolButton";
@@ -25,22 +24,5 @@ export function ProjectScreen(): ReactNode {
     >
       {project ? <ProjectDetail project={project} /> : <QueryFallback query={query} />}
     </Screen>
-  );
-}
-
-/** The project beside the list on a tablet. */
-export function ProjectPane({ projectId }: { projectId: string }): ReactNode {
-  const query = useProjectQuery(projectId);
-  return (
-    <Column fill style={{ paddingTop: spacing.sm }}>
-      {query.data ? (
-        <ProjectDetail
-          project={query.data}
-          titleAction={<StartToolButton projectId={projectId} isCompact />}
-        />
-      ) : (
-        <QueryFallback query={query} />
-      )}
-    </Column>
   );
 }

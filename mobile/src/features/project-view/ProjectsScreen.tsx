@@ -2,28 +2,27 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { routes } from "@/core/navigation";
-import { spacing, useHasTwoPanes } from "@/core/theme";
+import { useHasTwoPanes } from "@/core/theme";
 import { CreateProjectSheet, useProjectsQuery } from "@/features/projects";
 import {
   Column,
   Divider,
   EmptyState,
   IconButton,
-  pageColumnStyle,
-  PageTitle,
   QueryFallback,
   Row,
   Screen,
   ScrollBody,
+  TabHeader,
   useSheet,
 } from "@/shared/components";
 import { StackedSheetsFigure } from "@/shared/figures";
 
 import { ProjectList } from "./ProjectList";
-import { ProjectPane } from "./ProjectScreen";
+import { ProjectPane } from "./ProjectPane";
 
 export function ProjectsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,14 +38,13 @@ export function ProjectsScreen(): ReactNode {
   }
 
   const header = (
-    <View style={[pageColumnStyle, styles.header, hasTwoPanes && styles.fullWidth]}>
-      <PageTitle
-        title={t("common.tabs.projects")}
-        trailing={
-          <IconButton icon={Plus} size={26} label={t("projects.new")} onPress={createSheet.open} />
-        }
-      />
-    </View>
+    <TabHeader
+      title={t("common.tabs.projects")}
+      trailing={
+        <IconButton icon={Plus} size={26} label={t("projects.new")} onPress={createSheet.open} />
+      }
+      isFullWidth={hasTwoPanes}
+    />
   );
   return (
     <Screen header={header}>
@@ -87,7 +85,5 @@ export function ProjectsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
-  fullWidth: { maxWidth: "100%" },
   listPane: { width: "38%", maxWidth: 400 },
 });

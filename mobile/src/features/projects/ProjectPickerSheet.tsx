@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   ListRow,
-  OptionRow,
   SearchField,
   SectionFallback,
+  SelectableRow,
   Sheet,
   type SheetController,
   useSheet,
@@ -53,7 +53,7 @@ export function ProjectPickerSheet({
         />
         {!projects && <SectionFallback query={query} />}
         {projects?.map((project) => (
-          <OptionRow
+          <SelectableRow
             key={project.id}
             label={project.title}
             description={formatProjectDetails(project)}

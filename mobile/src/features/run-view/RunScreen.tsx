@@ -1,9 +1,7 @@
-import * as Haptics from "expo-haptics";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect, useRef } from "react";
+import type { ReactNode } from "react";
 
 import { hasErrorCode } from "@/core/api";
-import { invalidateRunLists } from "@/core/api/cacheUpdates";
 import type { Run, ToolOutput } from "@/core/api/runs";
 import { DiscoveryResult } from "@/features/discovery";
 import { DraftingResult } from "@/features/drafting";
@@ -16,6 +14,7 @@ import { NavigationBar, QueryFallback, Screen, Skeleton } from "@/shared/compone
 
 import { RunFailure } from "./RunFailure";
 import { RunProgress } from "./RunProgress";
+import { useCompletionFeedback } from "./useCompletionFeedback";
 
 export function RunScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId: string }>();
@@ -30,11 +29,11 @@ export function RunScreen(): ReactNode {
       </Screen>
     );
   }
-  if (run.output) return <RunResult run={run} output={run.output} />;
+  if (run.output) return <ToolOutputScreen run={run} output={run.output} />;
   return isUnfinished(run) ? <RunProgress run={run} /> : <RunFailure run={run} />;
 }
 
-function RunResult({ run, output }: { run: Run; output: ToolOutput }): ReactNode {
+function ToolOutputScreen({ run, output }: { run: Run; output: ToolOutput }): ReactNode {
   switch (output.tool) {
     case "drafting":
       return <DraftingResult run={run} />;
@@ -49,20 +48,4 @@ function RunResult({ run, output }: { run: Run; output: ToolOutput }): ReactNode
     case "translation":
       return <TranslationResult run={run} />;
   }
-}
-
-/** When the run finishes on screen, plays a haptic and refreshes the balance and the lists. */
-function useCompletionFeedback(run: Run | undefined): void {
-  const wasUnfinished = useRef(false);
-  useEffect(() => {
-    if (!run) return;
-    if (wasUnfinished.current && !isUnfinished(run)) {
-      const feedbackTypes = Haptics.NotificationFeedbackType;
-      void Haptics.notificationAsync(
-        run.status === "done" ? feedbackTypes.Success : feedbackTypes.Error,
-      );
-      invalidateRunLists(run.projectId);
-    }
-    wasUnfinished.current = isUnfinished(run);
-  }, [run]);
 }

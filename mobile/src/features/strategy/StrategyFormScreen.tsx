@@ -7,6 +7,7 @@ import * as z from "zod/mini";
 import { useClientConfig } from "@/core/config/clientConfig";
 import { useLanguage } from "@/core/i18n";
 import { AttachmentsRow, OutputLanguageRow, ToolFormScreen, useToolForm } from "@/features/runs";
+import { toggleItem } from "@/shared/arrays";
 import { FormTextField, ListRow, Row, SectionTitle, SelectionMark } from "@/shared/components";
 import { DEFAULT_OFFICES, type Office, OFFICES } from "@/shared/offices";
 import { createTextSchema } from "@/shared/validation";
@@ -62,12 +63,6 @@ function JurisdictionsField({ control }: { control: Control<StrategyFields> }): 
   const { value, onChange } = useController({ control, name: "jurisdictions" }).field;
   const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "50%";
 
-  function toggleOffice(office: Office): void {
-    onChange(
-      value.includes(office) ? value.filter((other) => other !== office) : [...value, office],
-    );
-  }
-
   return (
     <>
       <SectionTitle
@@ -82,7 +77,7 @@ function JurisdictionsField({ control }: { control: Control<StrategyFields> }): 
               aria-checked={value.includes(office)}
               leading={<SelectionMark shape="checkbox" isSelected={value.includes(office)} />}
               title={t(`common.offices.${office}`)}
-              onPress={() => toggleOffice(office)}
+              onPress={() => onChange(toggleItem(value, office))}
             />
           </View>
         ))}

@@ -15,7 +15,7 @@ export interface TextMark {
 }
 
 /** Splits `text` at every mark boundary. Where tones overlap, the earlier mark's wins. */
-export function splitAtMarks(text: string, marks: TextMark[]): TextMark[] {
+function splitAtMarks(text: string, marks: TextMark[]): TextMark[] {
   const boundaries = [...new Set([0, ...marks.flatMap((mark) => [mark.start, mark.end])])]
     .filter((index) => index < text.length)
     .sort((first, second) => first - second);

@@ -20,20 +20,20 @@ export const LANGUAGE_OPTIONS: Option<Language>[] = LANGUAGES.map((value) => ({
   label: LANGUAGE_NAMES[value],
 }));
 
-interface OptionRowProps extends Omit<Option<unknown>, "value"> {
+interface SelectableRowProps extends Omit<Option<unknown>, "value"> {
   isSelected: boolean;
   onPress: () => void;
   shape?: "radio" | "checkbox";
   disabled?: boolean;
 }
 
-export function OptionRow({
+export function SelectableRow({
   label,
   description,
   isSelected,
   shape = "radio",
   ...props
-}: OptionRowProps): ReactNode {
+}: SelectableRowProps): ReactNode {
   return (
     <ListRow
       role={shape}
@@ -53,30 +53,42 @@ interface OptionListProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Picks one of a few options. */
-export function OptionSheet<Value extends string>({
-  controller,
+/** A radio group. `title` is its accessibility label. */
+export function OptionList<Value extends string>({
   title,
   options,
   value,
   onChange,
-}: OptionListProps<Value> & { controller: SheetController }): ReactNode {
+}: OptionListProps<Value>): ReactNode {
   return (
-    <Sheet controller={controller} title={title}>
-      <View role="radiogroup" aria-label={title}>
-        {options.map((option) => (
-          <OptionRow
-            key={option.value}
-            label={option.label}
-            description={option.description}
-            isSelected={option.value === value}
-            onPress={() => {
-              onChange(option.value);
-              controller.close();
-            }}
-          />
-        ))}
-      </View>
+    <View role="radiogroup" aria-label={title}>
+      {options.map((option) => (
+        <SelectableRow
+          key={option.value}
+          label={option.label}
+          description={option.description}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Selects one of a few options, and then closes. */
+export function OptionSheet<Value extends string>({
+  controller,
+  onChange,
+  ...props
+}: OptionListProps<Value> & { controller: SheetController }): ReactNode {
+  function selectOption(value: Value): void {
+    onChange(value);
+    controller.close();
+  }
+
+  return (
+    <Sheet controller={controller} title={props.title}>
+      <OptionList {...props} onChange={selectOption} />
     </Sheet>
   );
 }

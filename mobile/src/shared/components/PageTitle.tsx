@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, spacing } from "@/core/theme";
 
 import { Divider } from "./Divider";
+import { pageColumnStyle } from "./Screen";
 import { Text } from "./Text";
 
 interface PageTitleProps {
@@ -33,6 +34,18 @@ export function PageTitle({ title, subtitle, trailing }: PageTitleProps): ReactN
   );
 }
 
+/** The fixed header of a tab's screen. */
+export function TabHeader({
+  isFullWidth,
+  ...props
+}: PageTitleProps & { isFullWidth?: boolean }): ReactNode {
+  return (
+    <View style={[pageColumnStyle, styles.tabHeader, isFullWidth && styles.fullWidth]}>
+      <PageTitle {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   row: {
@@ -43,4 +56,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   title: { flex: 1 },
+  tabHeader: { paddingBottom: spacing.sm },
+  fullWidth: { maxWidth: "100%" },
 });

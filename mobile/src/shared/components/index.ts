@@ -18,8 +18,15 @@ export { type MenuItem, MenuSheet } from "./MenuSheet";
 export { NavigationBar } from "./NavigationBar";
 export { Note, Notice } from "./Notice";
 export { NUMBER_BADGE_SIZE, NumberBadge } from "./NumberBadge";
-export { LANGUAGE_OPTIONS, type Option, OptionRow, OptionSheet, PickerRow } from "./OptionSheet";
-export { PageTitle } from "./PageTitle";
+export {
+  LANGUAGE_OPTIONS,
+  type Option,
+  OptionList,
+  OptionSheet,
+  PickerRow,
+  SelectableRow,
+} from "./OptionSheet";
+export { PageTitle, TabHeader } from "./PageTitle";
 export { ProgressBar } from "./ProgressBar";
 export { NotFoundState, QueryFallback, SectionFallback } from "./QueryFallback";
 export { Quote } from "./Quote";

@@ -26,7 +26,7 @@ export function CropFrame({ size, area, onChange }: CropFrameProps): ReactNode {
     bottom: area.bottom * size.height,
     left: area.left * size.width,
   };
-  const shadeWidths = {
+  const maskWidths = {
     borderTopWidth: insets.top,
     borderRightWidth: insets.right,
     borderBottomWidth: insets.bottom,
@@ -52,7 +52,7 @@ export function CropFrame({ size, area, onChange }: CropFrameProps): ReactNode {
   return (
     <View style={styles.container}>
       <View style={styles.imageArea}>
-        <View style={[StyleSheet.absoluteFill, styles.shade, shadeWidths]} />
+        <View style={[StyleSheet.absoluteFill, styles.mask, maskWidths]} />
         <GestureDetector gesture={createDragGesture(moveArea)}>
           <View collapsable={false} style={[styles.selection, insets]} />
         </GestureDetector>
@@ -92,7 +92,7 @@ export const HANDLE_OVERHANG = MIN_TOUCH_SIZE / 2;
 const useStyles = createStyles((colors) => ({
   container: { position: "absolute", inset: 0 },
   imageArea: { flex: 1, margin: HANDLE_OVERHANG },
-  shade: { borderColor: colors.backdrop },
+  mask: { borderColor: colors.backdrop },
   selection: { position: "absolute", borderWidth: 1.5, borderColor: colors.accent },
   handle: {
     position: "absolute",

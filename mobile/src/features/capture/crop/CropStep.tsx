@@ -36,12 +36,12 @@ export function CropStep({ image, onRotated, onCropped, onCancel }: CropStepProp
   const [area, setArea] = useState(FULL_AREA);
   const [bounds, setBounds] = useState<Size>({ width: 0, height: 0 });
   const size = fitInside(image, bounds);
-  const rotation = useMutation({
+  const rotateMutation = useMutation({
     mutationFn: () => rotateImage(image),
     onSuccess: () => setArea(FULL_AREA),
   });
-  const cropping = useMutation({ mutationFn: () => cropAndCompressImage(image, area) });
-  const isBusy = rotation.isPending || cropping.isPending;
+  const cropMutation = useMutation({ mutationFn: () => cropAndCompressImage(image, area) });
+  const isBusy = rotateMutation.isPending || cropMutation.isPending;
   useHardwareBack(onCancel);
 
   const rotateButton = (
@@ -49,18 +49,20 @@ export function CropStep({ image, onRotated, onCropped, onCancel }: CropStepProp
       icon={RotateCwSquare}
       label={t("capture.crop.rotate")}
       disabled={isBusy}
-      onPress={() => rotation.mutate(undefined, { onSuccess: onRotated })}
+      onPress={() => rotateMutation.mutate(undefined, { onSuccess: onRotated })}
     />
   );
   const footer = (
     <>
-      <InlineError error={(rotation.isError || cropping.isError) && t("capture.crop.failed")} />
+      <InlineError
+        error={(rotateMutation.isError || cropMutation.isError) && t("capture.crop.failed")}
+      />
       <DisabledReason reason={offlineReason} />
       <Button
         label={t("capture.crop.confirm")}
         disabled={!!offlineReason}
         isLoading={isBusy}
-        onPress={() => cropping.mutate(undefined, { onSuccess: onCropped })}
+        onPress={() => cropMutation.mutate(undefined, { onSuccess: onCropped })}
       />
     </>
   );

@@ -12,9 +12,9 @@ import {
   InlineError,
   ListRow,
   Notice,
-  OptionRow,
   ScrollBody,
   SectionTitle,
+  SelectableRow,
   Skeleton,
   Text,
   useOfflineReason,
@@ -112,7 +112,7 @@ function DrawingCheckbox({ attachment }: { attachment: Attachment }): ReactNode 
   const isDrawing = update.isPending ? !!update.variables.isDrawing : attachment.isDrawing;
   return (
     <>
-      <OptionRow
+      <SelectableRow
         shape="checkbox"
         label={t("capture.useAsDrawing")}
         description={offlineReason ?? t("capture.useAsDrawingHint")}

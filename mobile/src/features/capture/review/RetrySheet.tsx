@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { Attachment } from "@/core/api/attachments";
 import {
@@ -8,7 +7,7 @@ import {
   DisabledReason,
   InlineError,
   LANGUAGE_OPTIONS,
-  OptionRow,
+  OptionList,
   Sheet,
   type SheetController,
   Text,
@@ -46,16 +45,12 @@ export function RetrySheet({ controller, attachment, onStarted }: RetrySheetProp
   return (
     <Sheet controller={controller} title={title} footer={footer} isLocked={retry.isPending}>
       <Text color="textSecondary">{t("capture.retry.warning")}</Text>
-      <View role="radiogroup" aria-label={title}>
-        {LANGUAGE_OPTIONS.map(({ value, label }) => (
-          <OptionRow
-            key={value}
-            label={label}
-            isSelected={value === language}
-            onPress={() => setLanguage(value)}
-          />
-        ))}
-      </View>
+      <OptionList
+        title={title}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={setLanguage}
+      />
     </Sheet>
   );
 }

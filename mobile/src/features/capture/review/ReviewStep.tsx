@@ -17,7 +17,7 @@ import {
 import { useAttachmentQuery } from "../hooks";
 import { useHardwareBack } from "../useHardwareBack";
 import { AttachmentBody } from "./AttachmentBody";
-import { DeleteSheet } from "./DeleteSheet";
+import { DeleteAttachmentSheet } from "./DeleteAttachmentSheet";
 import { useCorrections } from "./useCorrections";
 
 interface ReviewStepProps {
@@ -33,7 +33,7 @@ export function ReviewStep({ uploadedAttachment, onDiscarded }: ReviewStepProps)
   const attachment = query.data ?? { ...uploadedAttachment, extractedText: null };
   const corrections = useCorrections(attachment);
   const discardSheet = useSheet();
-  // Offline, nothing can be discarded or saved; the corrections wait on the attachment's screen.
+  // Offline, nothing can be discarded or saved; the corrections stay in device storage.
   const handleBack = offlineReason ? navigateBack : discardSheet.open;
   useHardwareBack(handleBack);
 
@@ -64,7 +64,7 @@ export function ReviewStep({ uploadedAttachment, onDiscarded }: ReviewStepProps)
       footer={footer}
     >
       <AttachmentBody attachment={attachment} corrections={corrections} />
-      <DeleteSheet
+      <DeleteAttachmentSheet
         controller={discardSheet}
         action="discard"
         attachment={attachment}

@@ -1,5 +1,5 @@
 /** A native text input lags on every keystroke when it holds a whole patent. */
-export const MAX_PART_LENGTH = 6_000;
+const MAX_PART_LENGTH = 6_000;
 
 const LOW_SURROGATE = /[\uDC00-\uDFFF]/;
 

@@ -1,7 +1,7 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import type { AttachmentWithText } from "@/core/api/attachments";
-import { useSession } from "@/core/auth";
+import { useStoredItem } from "@/shared/useStoredItem";
 
 import { useUpdateAttachmentMutation } from "../hooks";
 import { splitIntoParts } from "./textParts";
@@ -21,12 +21,9 @@ export interface Corrections {
 
 /** The user's corrections to the extracted text. They stay on the device until they are saved. */
 export function useCorrections({ id, projectId, extractedText }: AttachmentWithText): Corrections {
-  const { storage } = useSession();
   const updateAttachment = useUpdateAttachmentMutation(id);
-  const itemName = `attachment-corrections:${projectId}:${id}`;
-  const [edits, setEdits] = useState<PartEdits>(() =>
-    JSON.parse(storage.getItem(itemName) ?? "{}"),
-  );
+  const [storedEdits, setStoredEdits] = useStoredItem(`attachment-corrections:${projectId}:${id}`);
+  const edits = JSON.parse(storedEdits ?? "{}") as PartEdits;
   const savedParts = useMemo(() => splitIntoParts(extractedText ?? ""), [extractedText]);
   const parts = savedParts.map((savedPart, index) => {
     const edit = edits[index];
@@ -36,13 +33,11 @@ export function useCorrections({ id, projectId, extractedText }: AttachmentWithT
 
   function changePart(index: number, text: string): void {
     const nextEdits = { ...edits, [index]: { baseText: savedParts[index] ?? "", text } };
-    setEdits(nextEdits);
-    void storage.setItem(itemName, JSON.stringify(nextEdits));
+    setStoredEdits(JSON.stringify(nextEdits));
   }
 
   function discardChanges(): void {
-    setEdits({});
-    void storage.removeItem(itemName);
+    setStoredEdits(null);
   }
 
   function saveChanges(onSaved: () => void): void {

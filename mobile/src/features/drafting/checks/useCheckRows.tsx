@@ -4,17 +4,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DraftDocument, Finding } from "@/core/api/documents";
-import { SEVERITIES, SkippedChecks } from "@/features/findings";
+import { SkippedChecks, sortBySeverity } from "@/features/findings";
 import { TextButton } from "@/shared/components";
 
 import { ChecksSummary } from "./ChecksSummary";
 import { FindingRow } from "./FindingRow";
-
-function sortBySeverity(findings: Finding[]): Finding[] {
-  return SEVERITIES.flatMap((severity) =>
-    findings.filter((finding) => finding.severity === severity),
-  );
-}
 
 /** The open findings, the dismissed ones, and the checks that could not run. */
 export function useCheckRows(

@@ -1,6 +1,6 @@
 import type { TextMark } from "@/shared/components";
 
-export interface ClaimLine {
+interface ClaimLine {
   /** The index of the line's first character in the claim's text. */
   start: number;
   text: string;

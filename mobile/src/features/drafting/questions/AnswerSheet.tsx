@@ -47,7 +47,7 @@ export function AnswerSheet({
     error instanceof DescriptionTooLongError &&
     t("drafting.questions.tooLong", { length: error.length, limit: error.limit });
 
-  function submitAnswer(): void {
+  function submitForm(): void {
     setWasSubmitted(true);
     if (!isTooShort) addAnswer.mutate(answer, { onSuccess: controller.close });
   }
@@ -59,7 +59,7 @@ export function AnswerSheet({
         label={t("drafting.questions.add")}
         disabled={!!offlineReason}
         isLoading={addAnswer.isPending}
-        onPress={submitAnswer}
+        onPress={submitForm}
       />
     </>
   );

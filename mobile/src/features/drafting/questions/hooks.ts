@@ -1,12 +1,11 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { useState } from "react";
 
 import { getProject } from "@/core/api/projects";
 import type { Run } from "@/core/api/runs";
-import { useSession } from "@/core/auth";
 import { useClientConfig } from "@/core/config/clientConfig";
 import { useUpdateProjectMutation } from "@/features/projects";
 import { countCharacters } from "@/shared/text";
+import { useStoredItem } from "@/shared/useStoredItem";
 
 import { appendAnswer } from "./answers";
 
@@ -29,16 +28,13 @@ export function getRunDescription({ input }: Run): string {
 export function useStoredAnswers(
   run: Run,
 ): [AnswerByQuestion, (question: string, answer: string) => void] {
-  const { storage } = useSession();
-  const itemName = `answers:${run.projectId}:${run.documentId}`;
-  const [answers, setAnswers] = useState(
-    () => JSON.parse(storage.getItem(itemName) ?? "{}") as AnswerByQuestion,
+  const [storedAnswers, setStoredAnswers] = useStoredItem(
+    `answers:${run.projectId}:${run.documentId}`,
   );
+  const answers = JSON.parse(storedAnswers ?? "{}") as AnswerByQuestion;
 
   function storeAnswer(question: string, answer: string): void {
-    const nextAnswers = { ...answers, [question]: answer };
-    setAnswers(nextAnswers);
-    void storage.setItem(itemName, JSON.stringify(nextAnswers));
+    setStoredAnswers(JSON.stringify({ ...answers, [question]: answer }));
   }
 
   return [answers, storeAnswer];

@@ -29,7 +29,7 @@ import { useDocumentEdits } from "../sync/useDocumentQuery";
 import { useLastDefined } from "../useLastDefined";
 import { findClaimActions, getDeleteRestriction, getMoveRestriction } from "./availability";
 import { ClaimSources } from "./ClaimSources";
-import { DeleteSheet } from "./DeleteSheet";
+import { DeleteBlockSheet } from "./DeleteBlockSheet";
 import { MoveSheet } from "./MoveSheet";
 import { useInsertBlock } from "./useInsertBlock";
 
@@ -63,7 +63,7 @@ function BlockActionSheets({ controller, ...props }: BlockMenuProps): ReactNode 
       <RewriteSheet controller={sheets.rewrite} {...props} />
       <RewriteSheet controller={sheets.support} isSupport {...props} />
       <MoveSheet controller={sheets.move} {...props} />
-      <DeleteSheet controller={sheets.delete} {...props} />
+      <DeleteBlockSheet controller={sheets.delete} {...props} />
     </>
   );
 }

@@ -23,7 +23,7 @@ export function ChangeList({
 }: ChangeListProps): ReactNode {
   const { t } = useTranslation();
   // The summary follows the last change that caused a renumbering.
-  const lastCause = changes
+  const lastRenumberingChange = changes
     .filter(({ kind, number, oldNumber }) => kind === "claim" && number !== oldNumber)
     .at(-1);
   return (
@@ -34,7 +34,7 @@ export function ChangeList({
       renderItem={({ item }) => (
         <>
           <ChangedBlock change={item} language={language} />
-          {item === lastCause && <RenumberingSummary renumberings={renumberings} />}
+          {item === lastRenumberingChange && <RenumberingSummary renumberings={renumberings} />}
         </>
       )}
       ListEmptyComponent={

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-import History from "lucide-react-native/icons/history";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,9 +7,6 @@ import type { Schemas } from "@/core/api";
 import type { Document } from "@/core/api/documents";
 import { navigateBack } from "@/core/navigation";
 import {
-  Button,
-  ConfirmSheet,
-  DisabledReason,
   DisclaimerBanner,
   EmptyState,
   NavigationBar,
@@ -20,17 +16,15 @@ import {
   Screen,
   ScrollBody,
   Skeleton,
-  useOfflineReason,
-  useSheet,
 } from "@/shared/components";
 import { StackedSheetsFigure } from "@/shared/figures";
 import { countDaysUntil, formatDay, formatTime } from "@/shared/format";
 import { joinDetails } from "@/shared/text";
 
 import { useServerDocumentQuery } from "../sync/documentCache";
-import { useOperationMutation } from "../sync/operations";
 import { ChangeList } from "./ChangeList";
 import { useComparisonQuery, useRevisionsQuery } from "./hooks";
+import { RestoreButton } from "./RestoreButton";
 
 type Revision = Schemas["RevisionSummary"];
 
@@ -155,49 +149,5 @@ function RevisionComparison({
         <QueryFallback query={query} skeleton={SKELETON} />
       )}
     </ChangesFrame>
-  );
-}
-
-interface RestoreButtonProps {
-  document: Document;
-  revision: Revision;
-  hasChanges: boolean;
-}
-
-function RestoreButton({ document, revision, hasChanges }: RestoreButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const sheet = useSheet();
-  const offlineReason = useOfflineReason();
-  const mutation = useOperationMutation(document);
-  const label = t(
-    revision.kind === "original"
-      ? "editor.changes.restoreOriginal"
-      : "editor.changes.restoreVersion",
-  );
-  const restoreRevision = (): void =>
-    mutation.mutate(
-      { type: "restore_revision", revisionNumber: revision.number },
-      { onSuccess: () => sheet.closeThen(navigateBack) },
-    );
-  return (
-    <>
-      <Button
-        variant="secondary"
-        icon={History}
-        label={label}
-        disabled={!!offlineReason || !hasChanges}
-        onPress={sheet.open}
-      />
-      <DisabledReason reason={offlineReason} />
-      <ConfirmSheet
-        controller={sheet}
-        title={label}
-        message={t("editor.changes.restoreMessage")}
-        confirmLabel={t("editor.changes.restore")}
-        isPending={mutation.isPending}
-        error={mutation.error}
-        onConfirm={restoreRevision}
-      />
-    </>
   );
 }

@@ -5,8 +5,9 @@ import { Text as NativeText } from "react-native";
 import type { Language } from "@/core/i18n";
 import { createStyles } from "@/core/theme";
 import { Text } from "@/shared/components";
+import { hasWordSpaces } from "@/shared/text";
 
-import { buildRedline, hasWordSpaces, type RedlinePart } from "./redline";
+import { buildRedline, type RedlinePart } from "./redline";
 
 interface RedlineTextProps {
   oldText: string;

@@ -2,6 +2,7 @@ import { diffArrays } from "diff";
 
 import type { Schemas } from "@/core/api";
 import type { Language } from "@/core/i18n";
+import { hasWordSpaces } from "@/shared/text";
 
 // Bounds the quadratic search. Texts that differ by more are shown as replaced whole.
 const MAX_EDIT_LENGTH = 600;
@@ -11,10 +12,6 @@ const WORD_DELIMITER = /(\s+|[;:()]|[.,](?!\d))/;
 export interface RedlinePart {
   kind: "unchanged" | "removed" | "added";
   text: string;
-}
-
-export function hasWordSpaces(language: Language): boolean {
-  return language === "en" || language === "ko";
 }
 
 function splitTokens(text: string, language: Language): string[] {
@@ -29,23 +26,23 @@ export function buildRedline(oldText: string, newText: string, language: Languag
     { value: oldTokens, added: false, removed: true },
     { value: newTokens, added: true, removed: false },
   ];
-  // Each run is a removal, its replacement, and the unchanged text after them.
-  let run = { removed: "", added: "", unchanged: "" };
-  const runs = [run];
+  // Each hunk is a removal, its replacement, and the unchanged text after them.
+  let hunk = { removed: "", added: "", unchanged: "" };
+  const hunks = [hunk];
   for (const [index, { value, added, removed }] of changes.entries()) {
     const text = value.join("");
     // A space between two changed words joins them, so a phrase reads as one replacement.
     const joinsChanges = text === " " && index > 0 && index < changes.length - 1;
     if (removed || added || joinsChanges) {
-      if (!added) run.removed += text;
-      if (!removed) run.added += text;
+      if (!added) hunk.removed += text;
+      if (!removed) hunk.added += text;
     } else {
-      run.unchanged = text;
-      run = { removed: "", added: "", unchanged: "" };
-      runs.push(run);
+      hunk.unchanged = text;
+      hunk = { removed: "", added: "", unchanged: "" };
+      hunks.push(hunk);
     }
   }
-  return runs
+  return hunks
     .flatMap((texts) =>
       (["removed", "added", "unchanged"] as const).map((kind) => ({ kind, text: texts[kind] })),
     )

@@ -43,7 +43,7 @@ export function RewriteSheet({
   const [claimAction, setClaimAction] = useState<RewriteAction>("broaden");
   const [instruction, setInstruction] = useState("");
   const { mutation, getSuggestion, discardSuggestion } = useRewriteSuggestions(document.id, block);
-  const acceptance = useOperationMutation(document);
+  const acceptMutation = useOperationMutation(document);
   const hasActionChoice = block.kind === "claim" && !isSupport;
   const fixedAction = isSupport ? "support" : "instruction";
   const action = hasActionChoice ? claimAction : fixedAction;
@@ -56,7 +56,7 @@ export function RewriteSheet({
       discardSuggestion(action);
       if (isSupport) onShowBlock(blockId);
     };
-    acceptance.mutate(
+    acceptMutation.mutate(
       { type: "accept_rewrite", rewriteId: id },
       { onSuccess: () => controller.closeThen(showResult) },
     );
@@ -72,8 +72,8 @@ export function RewriteSheet({
   const footer = suggestion ? (
     <SuggestionButtons
       acceptLabel={t(isSupport ? "editor.rewrite.acceptSupport" : "editor.rewrite.accept")}
-      isPending={acceptance.isPending}
-      error={acceptance.error}
+      isPending={acceptMutation.isPending}
+      error={acceptMutation.error}
       onAccept={() => acceptSuggestion(suggestion)}
       onDiscard={() => discardSuggestion(action)}
     />
@@ -84,7 +84,7 @@ export function RewriteSheet({
       isPending={mutation.isPending}
       error={isRequestedAction && mutation.error}
       onPress={(text) => {
-        acceptance.reset();
+        acceptMutation.reset();
         mutation.mutate({ action, instruction: text });
       }}
     />
@@ -106,7 +106,7 @@ export function RewriteSheet({
         )
       }
       footer={footer}
-      isLocked={acceptance.isPending}
+      isLocked={acceptMutation.isPending}
     >
       <SectionTitle
         title={getSectionTitle()}

@@ -24,16 +24,16 @@ export function useRewriteSuggestions(documentId: string, block: BlockDetails): 
   const queue = useEditQueue();
   const [suggestions, setSuggestions] = useState<Partial<Record<RewriteAction, Suggestion>>>({});
   // A retry repeats the ID of the failed request, so a lost response is not counted twice.
-  const [unansweredIds] = useState(() => new Map<string, string>());
+  const [pendingRequestIds] = useState(() => new Map<string, string>());
 
   const mutation = useMutation({
     mutationFn: async (input: RewriteInput) => {
       const inputKey = JSON.stringify([input, block.text]);
-      const id = unansweredIds.get(inputKey) ?? randomUUID();
-      unansweredIds.set(inputKey, id);
+      const id = pendingRequestIds.get(inputKey) ?? randomUUID();
+      pendingRequestIds.set(inputKey, id);
       await queue.syncEdits();
       const suggestion = await createRewrite(documentId, { id, blockId: block.id, ...input });
-      unansweredIds.delete(inputKey);
+      pendingRequestIds.delete(inputKey);
       setSuggestions((current) => ({ ...current, [input.action]: suggestion }));
     },
     onSettled: () => void refetchDocument(documentId),

@@ -20,7 +20,7 @@ export const RETRY_DELAY_MS = 5_000;
 // After any other failure, a 401 included, the same request can still succeed.
 const REFUSAL_STATUSES = [404, 409, 413, 422];
 
-export interface EditQueueState {
+interface EditQueueState {
   /** By `getEditKey`, which is also the name of the stored item. */
   edits: ReadonlyMap<string, PendingEdit>;
   isAwaitingRetry: boolean;
@@ -124,10 +124,10 @@ export class EditQueue {
   private async sendAllEdits(): Promise<void> {
     let isAwaitingRetry = false;
     for (const [key, { unconfirmedRequest }] of this.store.getState().edits) {
-      let isAnswered = await this.sendEdit(key);
+      let isSettled = await this.sendEdit(key);
       // That repeated an earlier request, so the text typed since then is still to be sent.
-      if (isAnswered && unconfirmedRequest) isAnswered = await this.sendEdit(key);
-      if (!isAnswered) isAwaitingRetry = true;
+      if (isSettled && unconfirmedRequest) isSettled = await this.sendEdit(key);
+      if (!isSettled) isAwaitingRetry = true;
     }
     this.store.setState({ isAwaitingRetry });
     if (isAwaitingRetry && this.isActive) this.scheduleSync(RETRY_DELAY_MS);

@@ -23,7 +23,7 @@ export function useEditQueue(): EditQueue {
   return getEditQueue(useSession().storage);
 }
 
-/** Syncs at sign-in, when the connection returns, and when the app enters or leaves the screen. */
+/** Syncs at sign-in, when the connection returns, and on foreground or background transitions. */
 export function useEditSync(): void {
   const queue = useEditQueue();
   useEffect(() => {

@@ -12,7 +12,7 @@ import type { EditQueue } from "./editQueue";
 import { useEditQueue } from "./hooks";
 import { getEditKey } from "./pendingEdit";
 
-export type UndoableOperation = Exclude<Operation, { type: "set_text" | "undo" }>;
+type UndoableOperation = Exclude<Operation, { type: "set_text" | "undo" }>;
 
 interface UndoEntry {
   type: UndoableOperation["type"];

@@ -6,7 +6,7 @@ import type { BlockKind } from "../blocks";
 export interface TextEdit {
   documentId: string;
   blockId: string;
-  /** These two say where the text belongs if another device deletes its block. */
+  /** With `previousParagraphId`, locates the text if another device deletes its block. */
   blockKind: BlockKind;
   previousParagraphId?: string;
   baseClaimIds: string[];

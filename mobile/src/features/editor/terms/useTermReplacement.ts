@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { queryKeys, type Schemas, TRANSIENT_QUERY_OPTIONS } from "@/core/api";
 import { type DraftDocument, previewTermReplacement } from "@/core/api/documents";
+import { toggleItem } from "@/shared/arrays";
 import { useDebouncedValue } from "@/shared/useDebouncedValue";
 
 const PREVIEW_DELAY_MS = 250;
@@ -42,10 +43,7 @@ export function useTermReplacement(
   return {
     query,
     isSelected,
-    toggleMatch: (match) =>
-      setToggledIds((ids) =>
-        ids.includes(match.id) ? ids.filter((other) => other !== match.id) : [...ids, match.id],
-      ),
+    toggleMatch: (match) => setToggledIds((ids) => toggleItem(ids, match.id)),
     selectedIds: query.data?.items.filter(isSelected).map((match) => match.id) ?? [],
     isCurrent:
       !query.isPlaceholderData && previewedTerm === term && previewedReplacement === replacement,

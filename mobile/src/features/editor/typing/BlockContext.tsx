@@ -34,7 +34,7 @@ export const BlockContext = memo(function BlockContext({
   claimIds,
 }: BlockContextProps): ReactNode {
   const { t } = useTranslation();
-  // The card stays while the user retypes a reference, so the input does not jump.
+  // The card stays while the user retypes a reference, to avoid a layout shift.
   const parentClaims = useLastDefined(
     useMemo(() => findParents(document, blockId), [document, blockId]),
   );

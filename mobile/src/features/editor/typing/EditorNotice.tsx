@@ -29,7 +29,7 @@ interface EditorNoticeProps {
   onReload: () => void;
 }
 
-/** Says why the text is not saved, or that another device changed the document under it. */
+/** Reports why the text is not saved, or that another device changed the document. */
 export function EditorNotice(props: EditorNoticeProps): ReactNode {
   const { t } = useTranslation();
   const conflictSheet = useSheet();

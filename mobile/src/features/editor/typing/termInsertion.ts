@@ -2,8 +2,7 @@
 import type { Schemas } from "@/core/api";
 import type { Document, DraftDocument } from "@/core/api/documents";
 import type { Language } from "@/core/i18n";
-
-import { hasWordSpaces } from "../changes/redline";
+import { hasWordSpaces } from "@/shared/text";
 
 const LATIN_OR_HANGUL = /[A-Za-z가-힣]/;
 const FULL_WIDTH_OFFSET = 0xfee0;

@@ -10,7 +10,7 @@ import type { PendingEdit, TextEdit } from "../sync/pendingEdit";
  * The text and claim order with which the input was filled. They stay fixed once the user types,
  * whatever another device does, and the server renumbers each save.
  */
-export interface EditorSession {
+interface EditorSession {
   /** Changes when the input must be filled again. */
   id: number;
   initialEdit: TextEdit | undefined;

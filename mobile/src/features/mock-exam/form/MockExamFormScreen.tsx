@@ -2,43 +2,28 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "@/core/api";
-import { useLanguage } from "@/core/i18n";
-import { useHasUnsyncedEdits } from "@/features/editor";
 import { OutputLanguageRow, ToolFormScreen } from "@/features/runs";
 import { PickerRow } from "@/shared/components";
-import { getErrorMessage } from "@/shared/errorMessage";
-import { DEFAULT_OFFICES, OFFICES } from "@/shared/offices";
+import { OFFICES } from "@/shared/offices";
 
 import { FreeCheckSection } from "./FreeCheckSection";
 import { SourceFields } from "./SourceFields";
-import { countClaims, isEmptySource, useDraftCheck } from "./useDraftCheck";
+import { isEmptySource } from "./useDraftCheck";
+import { useExamValidation } from "./useExamValidation";
 import { useMockExamForm } from "./useMockExamForm";
 
 export function MockExamFormScreen(): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const form = useMockExamForm();
   const { draftText, draftRunId } = form.source;
   const officeField = useController({ control: form.fields.control, name: "office" }).field;
-  const isUnsynced = useHasUnsyncedEdits() && draftRunId !== null;
-  const { query, isPending } = useDraftCheck(form.source, officeField.value, isUnsynced);
-  const office = officeField.value ?? query.data?.office ?? DEFAULT_OFFICES[language];
-
-  function getDisabledReason(): string | undefined {
-    if (isEmptySource(form.source)) return t(`mockExam.form.missing.${form.sourceKind}`);
-    if (isUnsynced) return t("mockExam.form.unsynced");
-    if (isPending) return t("mockExam.check.pending");
-    if (hasErrorCode(query.error, "text_too_long")) return getErrorMessage(query.error);
-    if (query.data && countClaims(query.data) === 0) return t("mockExam.errors.no_claims_found");
-    return undefined;
-  }
+  const { query, isPending, office, disabledReason } = useExamValidation(form, officeField.value);
 
   return (
     <ToolFormScreen
       form={form}
       buildInput={() => ({ tool: "mock_exam", draftText, draftRunId, office })}
-      disabledReason={getDisabledReason()}
+      disabledReason={disabledReason}
     >
       <SourceFields form={form} />
       <PickerRow

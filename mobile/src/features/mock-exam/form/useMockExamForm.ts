@@ -17,7 +17,7 @@ const formSchema = z.object({
   office: z.nullable(z.enum(OFFICES)),
 });
 
-export type SourceKind = (typeof SOURCE_KINDS)[number];
+type SourceKind = (typeof SOURCE_KINDS)[number];
 type MockExamFields = z.infer<typeof formSchema>;
 
 /** What the run examines. At most one member is non-empty. */

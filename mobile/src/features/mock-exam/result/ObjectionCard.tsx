@@ -30,7 +30,7 @@ interface ObjectionProps {
   output: ExamOutput;
 }
 
-/** The model words its own objections, in `language`. The app words those of the checks. */
+/** A model's objection has its own text, in `language`. A check's is localized by the app. */
 export function ObjectionCard({
   objection,
   output,

@@ -4,7 +4,7 @@ import type { Run, Tool, ToolInput } from "@/core/api/runs";
 import type { Language } from "@/core/i18n";
 import { routes } from "@/core/navigation";
 
-export interface Prefill<Name extends Tool = Tool> {
+interface Prefill<Name extends Tool = Tool> {
   /** Names the source. A form keeps typed text per key, so a prefill overwrites no other form. */
   key: string;
   input: Partial<ToolInput<Name>>;

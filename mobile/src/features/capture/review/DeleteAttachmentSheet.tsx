@@ -7,7 +7,7 @@ import { ConfirmSheet, type SheetController } from "@/shared/components";
 import { evictAttachment, useDeleteAttachmentMutation } from "../hooks";
 import type { Corrections } from "./useCorrections";
 
-interface DeleteSheetProps {
+interface DeleteAttachmentSheetProps {
   controller: SheetController;
   /** Selects the wording: a new upload is discarded, an attached file is deleted. */
   action: "discard" | "delete";
@@ -16,13 +16,13 @@ interface DeleteSheetProps {
   onDeleted: () => void;
 }
 
-export function DeleteSheet({
+export function DeleteAttachmentSheet({
   controller,
   action,
   attachment,
   corrections,
   onDeleted,
-}: DeleteSheetProps): ReactNode {
+}: DeleteAttachmentSheetProps): ReactNode {
   const { t } = useTranslation();
   const deletion = useDeleteAttachmentMutation();
 

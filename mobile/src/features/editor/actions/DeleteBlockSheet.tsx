@@ -8,8 +8,8 @@ import {
   Button,
   Column,
   InlineError,
-  OptionRow,
   Quote,
+  SelectableRow,
   Sheet,
   type SheetController,
   Text,
@@ -19,13 +19,17 @@ import { type BlockDetails, formatNumberRanges } from "../blocks";
 import { useOperationMutation } from "../sync/operations";
 import { findClaimActions } from "./availability";
 
-interface DeleteSheetProps {
+interface DeleteBlockSheetProps {
   controller: SheetController;
   document: DraftDocument;
   block: BlockDetails;
 }
 
-export function DeleteSheet({ controller, document, block }: DeleteSheetProps): ReactNode {
+export function DeleteBlockSheet({
+  controller,
+  document,
+  block,
+}: DeleteBlockSheetProps): ReactNode {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useOperationMutation(document);
   const [choice, setChoice] = useState<Schemas["DependentAction"]>("reparent");
@@ -83,7 +87,7 @@ export function DeleteSheet({ controller, document, block }: DeleteSheetProps): 
       </Column>
       {hasChoice && (
         <View role="radiogroup">
-          <OptionRow
+          <SelectableRow
             label={t("editor.delete.reparent", {
               count,
               numbers: formatNumberRanges(parentNumbers),
@@ -91,7 +95,7 @@ export function DeleteSheet({ controller, document, block }: DeleteSheetProps): 
             isSelected={choice === "reparent"}
             onPress={() => setChoice("reparent")}
           />
-          <OptionRow
+          <SelectableRow
             label={t("editor.delete.cascade", { count })}
             isSelected={choice === "delete"}
             onPress={() => setChoice("delete")}
