@@ -30,7 +30,7 @@ export function NavigationBar({
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={[styles.side, !!leading && styles.wide]}>
         {leading ?? (
           <IconButton
             icon={isModal ? X : ChevronLeft}
@@ -51,7 +51,7 @@ export function NavigationBar({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing, !!trailing && styles.wide]}>{trailing}</View>
     </View>
   );
 }
@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
   },
-  side: { flex: 1, minWidth: 2 * MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center" },
+  side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center" },
+  wide: { minWidth: 2 * MIN_TOUCH_SIZE },
   trailing: { justifyContent: "flex-end" },
   title: { flexShrink: 1 },
 });

@@ -25,7 +25,14 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createStyles, MIN_TOUCH_SIZE, radius, spacing, useIsWindowShort } from "@/core/theme";
+import {
+  createStyles,
+  MAX_COLUMN_WIDTH,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  useIsWindowShort,
+} from "@/core/theme";
 
 import { Text } from "./Text";
 import type { SheetController } from "./useSheet";
@@ -36,7 +43,6 @@ const CLOSE_TIMING = { duration: 160, easing: Easing.in(Easing.quad) };
 // app's window has regained focus.
 const ANDROID_DISMISS_DELAY_MS = 80;
 const DISMISS_DISTANCE = 80;
-const MAX_SHEET_WIDTH = 560;
 
 interface SheetProps {
   controller: SheetController;
@@ -209,7 +215,7 @@ const useStyles = createStyles((colors) => ({
   panel: {
     flexShrink: 1,
     width: "100%",
-    maxWidth: MAX_SHEET_WIDTH,
+    maxWidth: MAX_COLUMN_WIDTH,
     alignSelf: "center",
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -8,12 +8,23 @@ import {
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { type Language, useLanguage } from "@/core/i18n";
-import { createStyles, getTextStyle, MIN_TOUCH_SIZE, spacing, useInputColors } from "@/core/theme";
+import {
+  createStyles,
+  getTextStyle,
+  MIN_TOUCH_SIZE,
+  spacing,
+  useInputColors,
+  useHasTwoPanes,
+} from "@/core/theme";
 
 import { formatNumber } from "../format";
 import { countCharacters } from "../text";
 import { InlineError } from "./InlineError";
 import { Text } from "./Text";
+
+// 8 and 16 lines of a multiline input.
+const PHONE_MAX_HEIGHT = 224;
+const TABLET_MAX_HEIGHT = 432;
 
 // `maxLength` is omitted because truncating a value breaks CJK composition and loses pasted text.
 interface TextFieldProps extends Omit<TextInputProps, "maxLength"> {
@@ -46,6 +57,7 @@ export function TextField({
   const styles = useStyles();
   const inputColors = useInputColors();
   const interfaceLanguage = useLanguage();
+  const maxHeight = useHasTwoPanes() ? TABLET_MAX_HEIGHT : PHONE_MAX_HEIGHT;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, isLabelHidden && styles.unlabelled]}>
@@ -76,7 +88,7 @@ export function TextField({
           props.multiline
             ? [getTextStyle("document", language ?? interfaceLanguage), styles.multiline]
             : styles.singleLine,
-          props.multiline && props.scrollEnabled !== false && styles.scrolling,
+          props.multiline && props.scrollEnabled !== false && { maxHeight },
           isFocused && styles.focused,
           !!error && styles.invalid,
           style,
@@ -159,7 +171,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  scrolling: { maxHeight: 224 },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.accent },
 }));
