@@ -1,6 +1,9 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 
 import { ApiError } from "./errors";
+
+// With the default timer, a second tap can run before `isPending` has disabled its button.
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 function shouldRetry(failureCount: number, error: Error): boolean {
   const isRefusal = error instanceof ApiError && error.status >= 400 && error.status < 500;
