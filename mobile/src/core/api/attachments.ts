@@ -2,7 +2,7 @@ import type { Uploader, UploadRequest } from "@/core/services/uploader";
 
 import type { Schemas } from ".";
 import { callApi, createResponseError, getAuthorizedTarget } from "./client";
-import { ApiError } from "./errors";
+import { ApiError, ignoreNotFound } from "./errors";
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
@@ -78,5 +78,7 @@ export function retryAttachment(
 
 export function deleteAttachment(attachmentId: string): Promise<void> {
   const params = { path: { attachment_id: attachmentId } };
-  return callApi((api) => api.DELETE("/attachments/{attachment_id}", { params }));
+  return callApi((api) => api.DELETE("/attachments/{attachment_id}", { params })).catch(
+    ignoreNotFound,
+  );
 }

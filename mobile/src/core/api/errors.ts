@@ -16,6 +16,11 @@ export class ApiError extends Error {
   }
 }
 
+/** For a deletion: an earlier attempt or another device may already have performed it. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, "not_found")) throw error;
+}
+
 export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }

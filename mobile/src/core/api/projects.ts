@@ -1,5 +1,6 @@
 import type { Schemas } from ".";
 import { callApi } from "./client";
+import { ignoreNotFound } from "./errors";
 
 export type Project = Schemas["ProjectResponse"];
 export type ProjectSummary = Schemas["ProjectSummary"];
@@ -27,5 +28,5 @@ export function updateProject(projectId: string, body: Schemas["ProjectUpdate"])
 
 export function deleteProject(projectId: string): Promise<void> {
   const params = { path: { project_id: projectId } };
-  return callApi((api) => api.DELETE("/projects/{project_id}", { params }));
+  return callApi((api) => api.DELETE("/projects/{project_id}", { params })).catch(ignoreNotFound);
 }

@@ -2,6 +2,7 @@ import type { SharedFile } from "@/core/services/sharing";
 
 import type { Schemas } from ".";
 import { callApi, sendRequest } from "./client";
+import { ignoreNotFound } from "./errors";
 import type { paths } from "./schema";
 
 export type Run = Schemas["RunResponse"];
@@ -25,7 +26,8 @@ export function getRun(runId: string): Promise<Run> {
 }
 
 export function deleteRun(runId: string): Promise<void> {
-  return callApi((api) => api.DELETE("/runs/{run_id}", { params: { path: { run_id: runId } } }));
+  const params = { path: { run_id: runId } };
+  return callApi((api) => api.DELETE("/runs/{run_id}", { params })).catch(ignoreNotFound);
 }
 
 export function listRuns(

@@ -20,9 +20,10 @@ import {
   type ProjectSummary,
   updateProject,
 } from "@/core/api/projects";
+import { useRefetchOnFocus } from "@/core/api/useRefetchOnFocus";
 
 export function useProjectsQuery(search = ""): UseInfiniteQueryResult<ProjectSummary[]> {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [...queryKeys.projectLists, search],
     queryFn: ({ pageParam }) => listProjects(search, pageParam),
     ...CURSOR_PAGINATION,
@@ -30,13 +31,15 @@ export function useProjectsQuery(search = ""): UseInfiniteQueryResult<ProjectSum
     placeholderData: keepPreviousData,
     select: selectItems,
   });
+  return useRefetchOnFocus(query);
 }
 
 export function useProjectQuery(projectId: string | null): UseQueryResult<Project> {
-  return useQuery({
+  const query = useQuery({
     queryKey: queryKeys.project(projectId ?? ""),
     queryFn: projectId ? () => getProject(projectId) : skipToken,
   });
+  return useRefetchOnFocus(query);
 }
 
 function cacheProject(project: Project): void {

@@ -23,6 +23,7 @@ import {
   startRun,
   type Tool,
 } from "@/core/api/runs";
+import { useRefetchOnFocus } from "@/core/api/useRefetchOnFocus";
 
 const POLL_INTERVAL_MS = 2_000;
 
@@ -34,19 +35,20 @@ export function isUnfinished({ status }: Pick<Run, "status">): boolean {
 
 /** Polls until the run has finished. React Query pauses polling in the background. */
 export function useRunQuery(runId: string): UseQueryResult<Run> {
-  return useQuery({
+  const query = useQuery({
     queryKey: queryKeys.run(runId),
     queryFn: () => getRun(runId),
     refetchInterval: ({ state: { data, error } }) =>
       data && isUnfinished(data) && !hasErrorCode(error, "not_found") && POLL_INTERVAL_MS,
   });
+  return useRefetchOnFocus(query);
 }
 
 export function useProjectRunsQuery(
   projectId: string | null,
   tool: Tool | null = null,
 ): UseInfiniteQueryResult<RunSummary[]> {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [...queryKeys.projectRuns(projectId ?? ""), tool],
     queryFn: projectId ? ({ pageParam }) => listRuns(projectId, tool, pageParam) : skipToken,
     ...CURSOR_PAGINATION,
@@ -54,6 +56,7 @@ export function useProjectRunsQuery(
     refetchInterval: ({ state: { data } }) =>
       data && selectItems(data).some(isUnfinished) && POLL_INTERVAL_MS,
   });
+  return useRefetchOnFocus(query);
 }
 
 /** Retrying an unchanged request reuses its ID, so a lost response never charges twice. */
