@@ -112,3 +112,14 @@ it("does not offer to draft a declined direction", async () => {
 
   expect(screen.queryByRole("button", { name: /^Draft this direction/ })).toBeNull();
 });
+
+it("restores a removed direction when the user drafts it again", async () => {
+  await openResult("go");
+  await pressButton(/^Draft this direction/);
+  await pressButton("Remove direction");
+  await pressButton("Back");
+
+  await pressButton(/^Draft this direction/);
+
+  expect(await screen.findByText("Direction from Discovery")).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
-import { buildCredits, buildProject, buildRun, DESCRIPTION } from "@testing/factories";
+import { buildCredits, buildPage, buildProject, buildRun, DESCRIPTION } from "@testing/factories";
+import { buildErrorResponse } from "@testing/mockApi";
 import { renderApp, setConnected } from "@testing/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 const FORM_URL = "/tools/drafting?projectId=project-1";
 
@@ -36,6 +37,35 @@ it("keeps typed text when the app restarts", async () => {
   await openForm();
 
   expect(screen.getByLabelText("Describe the invention")).toHaveDisplayValue("A tapered sleeve");
+});
+
+it("reopens for its own project after the user switched to another", async () => {
+  const otherProject = buildProject({ id: "project-2", title: "Cold plate" });
+  const routes = {
+    "GET /projects": buildPage(otherProject),
+    "GET /projects/project-2": otherProject,
+  };
+  await openForm(routes);
+  await pressButton(/Foldable drone arm/);
+  fireEvent.press(await screen.findByRole("radio", { name: /Cold plate/ }));
+  screen.unmount();
+
+  await renderApp(FORM_URL, { routes });
+
+  expect(await screen.findByRole("button", { name: /Foldable drone arm/ })).toBeOnTheScreen();
+});
+
+it("drops the description that it copied from a project since deleted", async () => {
+  await openForm();
+  screen.unmount();
+
+  await renderApp(FORM_URL, {
+    routes: { "GET /projects/project-1": buildErrorResponse(404, "not_found") },
+  });
+
+  await waitFor(() =>
+    expect(screen.getByLabelText("Describe the invention")).toHaveDisplayValue(""),
+  );
 });
 
 it("names the AI provider before the run starts", async () => {

@@ -4,6 +4,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { hasErrorCode } from "@/core/api";
 import type { Run } from "@/core/api/runs";
 import { useClientConfig } from "@/core/config/clientConfig";
 import { routes } from "@/core/navigation";
@@ -45,6 +46,9 @@ export function CostConfirmationSheet({
   // Once the run has started, the balance already excludes its cost.
   const isStarting = startRun.isPending || startRun.isSuccess;
   const isShort = !isStarting && balance !== undefined && balance < cost;
+  const error = hasErrorCode(startRun.error, "not_found")
+    ? t("runs.confirmation.sourceDeleted")
+    : startRun.error;
 
   useEffect(() => {
     if (controller.isOpen) void refetchCredits();
@@ -64,7 +68,7 @@ export function CostConfirmationSheet({
         />
       ) : (
         <>
-          <InlineError error={startRun.error} />
+          <InlineError error={error} />
           <Button
             label={t(`runs.tools.${newRun.input.tool}.start`)}
             isLoading={isStarting}

@@ -56,6 +56,23 @@ export interface ToolForm<Fields extends FieldValues> {
   handleRunStarted: () => void;
 }
 
+/**
+ * Restores what the user entered, but not an earlier switch of project or the removal of a
+ * prefilled value: opening the form for that project or prefill asks for them again.
+ */
+function restoreForm<Fields extends FieldValues>(
+  newForm: StoredForm<Fields>,
+  { fields, settings, copiedDescription }: StoredForm<Fields>,
+): StoredForm<Fields> {
+  const { projectId } = newForm.settings;
+  const filledEntries = Object.entries(fields).filter(([, value]) => value !== null);
+  return {
+    fields: { ...newForm.fields, ...Object.fromEntries(filledEntries) },
+    settings: projectId && projectId !== settings.projectId ? newForm.settings : settings,
+    copiedDescription,
+  };
+}
+
 /** A tool's form state. It is stored on the device at every change, until its run starts. */
 export function useToolForm<Name extends Tool, Fields extends FieldValues>({
   tool,
@@ -73,18 +90,18 @@ export function useToolForm<Name extends Tool, Fields extends FieldValues>({
   const itemName = `form:${projectId ?? "home"}:${tool}:${prefillKey ?? "new"}`;
 
   const [initialForm] = useState((): StoredForm<Fields> => {
-    const storedValue = storage.getItem(itemName);
-    if (storedValue) return JSON.parse(storedValue) as StoredForm<Fields>;
     const {
       input = {},
       attachmentIds = [],
       outputLanguage = getInitialOutputLanguage?.(input) ?? null,
     } = getPrefill<Name>(prefillKey) ?? {};
-    return {
+    const newForm = {
       fields: getInitialFields(input),
       settings: { projectId: projectId ?? null, attachmentIds, outputLanguage },
       copiedDescription: "",
     };
+    const storedValue = storage.getItem(itemName);
+    return storedValue ? restoreForm(newForm, JSON.parse(storedValue)) : newForm;
   });
   const fields = useForm<Fields>({
     defaultValues: initialForm.fields as DefaultValues<Fields>,
@@ -95,8 +112,9 @@ export function useToolForm<Name extends Tool, Fields extends FieldValues>({
   const copiedDescription = useRef(initialForm.copiedDescription);
 
   const projectQuery = useProjectQuery(settings.projectId);
-  const project = hasErrorCode(projectQuery.error, "not_found") ? undefined : projectQuery.data;
-  const projectDescription = project?.description;
+  const isProjectDeleted = hasErrorCode(projectQuery.error, "not_found");
+  const project = isProjectDeleted ? undefined : projectQuery.data;
+  const projectDescription = isProjectDeleted ? "" : project?.description;
   const updateProject = useUpdateProjectMutation(settings.projectId ?? "");
 
   useEffect(() => {
