@@ -1,7 +1,9 @@
 import pytest
 from hypothesis import given, settings, strategies
 
-from wherein.patent.checks import check_text
+from wherein.patent.checks import check_claims, check_text
+from wherein.patent.claims.parser import parse_draft_claims
+from wherein.patent.draft import Block
 from wherein.patent.languages import Language
 from wherein.patent.offices import OFFICE_BY_LANGUAGE, Office
 
@@ -122,6 +124,14 @@ def test_chinese_claim_with_new_subject_may_cite_multiple_dependent_claim():
     )
 
     assert list_findings("nested_multiple_dependency", text, language="zh-Hans") == []
+
+
+def test_claim_with_only_whitespace_is_reported_as_empty():
+    blocks = [Block(id="first", text=LAMP), Block(id="second", text=" \n")]
+
+    findings = check_claims(parse_draft_claims(blocks, Language.EN), Language.EN, Office.US)
+
+    assert [(finding.code, finding.claim_number) for finding in findings] == [("empty_claim", 2)]
 
 
 def test_duplicate_ignores_case_and_wrapping():

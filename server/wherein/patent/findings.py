@@ -25,6 +25,7 @@ class FindingCode(StrEnum):
     UNNUMBERED_REFERENCE = "unnumbered_reference"
     CONJUNCTIVE_DEPENDENCY = "conjunctive_dependency"
     NESTED_MULTIPLE_DEPENDENCY = "nested_multiple_dependency"
+    EMPTY_CLAIM = "empty_claim"
     DUPLICATE_CLAIM = "duplicate_claim"
     MULTIPLE_SENTENCES = "multiple_sentences"
     MISSING_ANTECEDENT = "missing_antecedent"
@@ -51,6 +52,7 @@ SEVERITY_BY_CODE = {
     FindingCode.UNNUMBERED_REFERENCE: FindingSeverity.ERROR,
     FindingCode.CONJUNCTIVE_DEPENDENCY: FindingSeverity.ERROR,
     FindingCode.NESTED_MULTIPLE_DEPENDENCY: FindingSeverity.ERROR,
+    FindingCode.EMPTY_CLAIM: FindingSeverity.ERROR,
     FindingCode.DUPLICATE_CLAIM: FindingSeverity.ERROR,
     FindingCode.MULTIPLE_SENTENCES: FindingSeverity.ERROR,
     FindingCode.MISSING_ANTECEDENT: FindingSeverity.ERROR,

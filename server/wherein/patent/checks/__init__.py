@@ -6,6 +6,7 @@ from wherein.patent.caching import open_cache_scope
 from wherein.patent.checks.additions import check_additions, check_figures
 from wherein.patent.checks.claim_form import (
     check_duplicates,
+    check_empty_claims,
     check_numbering,
     check_single_sentence,
 )
@@ -48,6 +49,7 @@ def check_claims(claims: list[ParsedClaim], language: Language, office: Office) 
         *check_numbering(claims),
         *check_references(pending_claims, language, office),
         *check_nested_dependencies(pending_claims, language, office),
+        *check_empty_claims(pending_claims),
         *check_duplicates(pending_claims),
         *check_single_sentence(pending_claims, office),
         *check_antecedents(claims, language),

@@ -71,7 +71,9 @@ export const BlockFindings = memo(function BlockFindings(props: BlockFindingsPro
   if (cards.length > 0) return <Column gap="sm">{cards.slice(0, MAX_FINDING_COUNT)}</Column>;
   if (status === "saving")
     return <Tag icon={SAVE_STATUS_ICONS.saving} label={t("editor.checks.running")} />;
-  const isClaim = findBlock(document, blockId)?.kind === "claim";
+  const block = findBlock(document, blockId);
+  if (!block?.text.trim()) return null;
+  const isClaim = block.kind === "claim";
   return (
     <Tag
       tone="success"
