@@ -3,8 +3,6 @@ import { randomUUID } from "node:crypto";
 import { expect, test } from "./support/fixtures";
 import { buyPlan, chooseInStore } from "./support/store";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 test("acceptance 1: a new account has one starter lot of 5 credits for 90 days", async ({
   page,
   request,
@@ -47,7 +45,7 @@ test("acceptance 8: the expiry job removes a lot granted 91 days ago", async ({
   page,
   account,
 }) => {
-  await account.grantCredits(40, new Date(Date.now() - 91 * DAY_MS));
+  await account.grantCredits(40, { ageDays: 91 });
 
   await account.api.post("/dev/jobs");
 

@@ -1,8 +1,13 @@
-import { buildTextFile, chooseFile, renderFile, uploadFile } from "./support/attachments";
+import {
+  buildTextFile,
+  chooseFile,
+  OCR_TIMEOUT_MS,
+  renderFile,
+  uploadFile,
+} from "./support/attachments";
 import { expect, test } from "./support/fixtures";
 
 const NOTES = "The sleeve slides over the hinge.";
-const OCR_TIMEOUT_MS = 90_000;
 
 test("acceptance 10: a denied camera shows guidance, and the file picker still works", async ({
   page,

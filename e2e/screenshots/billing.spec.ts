@@ -1,10 +1,8 @@
 import { expect, test } from "../support/screenshots";
 import { buyPlan, chooseInStore } from "../support/store";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 test("account pages @main", async ({ page, t, account, sample, captureScreen }) => {
-  await account.grantCredits(45, new Date(Date.now() - 67 * DAY_MS));
+  await account.grantCredits(45, { ageDays: 67 });
   await buyPlan(account, { tier: "standard", interval: "month" });
   const { id: projectId } = await account.createProject(sample.title);
   await account.finishRun(sample.draftingInput, { projectId });
@@ -33,7 +31,7 @@ test("account pages @main", async ({ page, t, account, sample, captureScreen }) 
 test("plan states @main", async ({ page, t, account, captureScreen }) => {
   await buyPlan(account, { tier: "standard", interval: "month" });
 
-  async function captureAfter(
+  async function capturePlanState(
     storeChoice: string,
     notice: "pastDue" | "ending" | "expired",
     name: string,
@@ -61,13 +59,13 @@ test("plan states @main", async ({ page, t, account, captureScreen }) => {
   await expect(page.getByRole("button", { name: t("plans.actions.scheduled") })).toBeVisible();
   await captureScreen("billing-plans-scheduled");
 
-  await captureAfter("Fail the renewal payment", "pastDue", "billing-plans-past-due");
+  await capturePlanState("Fail the renewal payment", "pastDue", "billing-plans-past-due");
   await page.getByRole("button", { name: t("plans.manage") }).click();
   await chooseInStore(page, "Pay and turn on auto-renew");
   await page.getByRole("radio", { name: t("plans.intervals.month"), exact: true }).click();
   await page.getByRole("radio", { name: /^Standard/ }).click();
-  await captureAfter("Turn off auto-renew", "ending", "billing-plans-ending");
-  await captureAfter("End the plan now", "expired", "billing-plans-expired");
+  await capturePlanState("Turn off auto-renew", "ending", "billing-plans-ending");
+  await capturePlanState("End the plan now", "expired", "billing-plans-expired");
 });
 
 test("purchase states", async ({ page, account, apiUrl, setOffline, captureScreen }) => {

@@ -1,7 +1,12 @@
-import { buildTextFile, chooseFile, renderFile, uploadFile } from "../support/attachments";
+import {
+  buildTextFile,
+  chooseFile,
+  OCR_TIMEOUT_MS,
+  renderFile,
+  uploadFile,
+} from "../support/attachments";
 import { expect, test } from "../support/screenshots";
 
-const OCR_TIMEOUT_MS = 120_000;
 const DAMAGED_PDF = buildTextFile("%PDF-1.7\n", "Lab notes.pdf");
 const HINGE_DRAWING = `
   <svg viewBox="0 0 400 240" fill="none" stroke="black" stroke-width="1.5" font-size="14">

@@ -8,6 +8,8 @@ export type Schemas = components["schemas"];
 type Run = Schemas["RunResponse"];
 type RunRequest = Schemas["RunRequest"];
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 /** A new user, with the API calls that arrange a test. */
 export class Account {
   private constructor(
@@ -39,7 +41,9 @@ export class Account {
     return (await this.getJson<Schemas["CreditsResponse"]>("/credits")).balance;
   }
 
-  async grantCredits(amount: number, grantedAt?: Date): Promise<void> {
+  /** `ageDays` backdates the lot. */
+  async grantCredits(amount: number, { ageDays }: { ageDays?: number } = {}): Promise<void> {
+    const grantedAt = ageDays ? new Date(Date.now() - ageDays * DAY_MS) : undefined;
     await this.api.post("/dev/credits", {
       data: { email: this.credentials.user.email, amount, grantedAt },
     });

@@ -4,6 +4,8 @@ import type { Account, Schemas } from "./account";
 
 type Attachment = Schemas["AttachmentWithText"];
 
+export const OCR_TIMEOUT_MS = 120_000;
+
 export interface TestFile {
   name: string;
   mimeType: string;

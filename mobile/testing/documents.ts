@@ -1,4 +1,4 @@
-import type { DraftDocument } from "@/core/api/documents";
+import type { DraftDocument, Finding } from "@/core/api/documents";
 
 const CLAIMS = [
   "An arm comprising a boom and a sleeve.",
@@ -63,5 +63,20 @@ export function buildDraftDocument({
       dependentNumbers: [],
       dependentTemplate: { prefix: `The arm of claim ${index + 1}, wherein `, suffix: "." },
     })),
+  };
+}
+
+/** By default, a finding in claim 3 of `buildDraftDocument()`. */
+export function buildFinding(overrides: Partial<Finding> = {}): Finding {
+  return {
+    id: "finding-1",
+    code: "added_feature",
+    severity: "warning",
+    blockId: "claim-3",
+    claimNumber: 3,
+    span: { start: 42, end: 48 },
+    excerpt: "coiled",
+    params: { feature: "coiled" },
+    ...overrides,
   };
 }

@@ -35,6 +35,24 @@ export const CLIENT_CONFIG: Schemas["ClientConfig"] = {
   },
 };
 
+export const ATTACHMENT: Schemas["AttachmentWithText"] = {
+  id: "file-1",
+  projectId: "project-1",
+  filename: "명세서.pdf",
+  kind: "pdf",
+  mediaType: "application/pdf",
+  sizeBytes: 2048,
+  language: "en",
+  status: "ready",
+  failureCode: null,
+  failureLimit: null,
+  characterCount: 8,
+  isDrawing: false,
+  hasPreview: false,
+  createdAt: CREATED_AT,
+  extractedText: "A hlnge.",
+};
+
 export function buildPage<Item>(...items: Item[]): { items: Item[]; nextCursor: null } {
   return { items, nextCursor: null };
 }

@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { act, renderRouter } from "expo-router/testing-library";
 
 import { queryClient } from "@/core/api";
@@ -10,6 +11,8 @@ import { usePreferences } from "@/core/storage/preferences";
 
 import { CREDENTIALS } from "./factories";
 import { type MockApi, mockApi, type MockRoutes } from "./mockApi";
+
+export const SHEET_ANIMATION_MS = 300;
 
 interface RenderOptions {
   routes?: MockRoutes;
@@ -29,6 +32,13 @@ function createMemoryTokenStore(initialValue: string | null): TokenStore {
 /** Advances the fake timers that `renderApp` installs, and settles the promises that follow. */
 export async function advanceTime(milliseconds: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Also advances past the closing animation of a sheet that the press closes. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await advanceTime(0);
+  await advanceTime(SHEET_ANIMATION_MS);
 }
 
 export async function setConnected(isConnected: boolean): Promise<void> {

@@ -1,7 +1,7 @@
-import { buildDraftDocument } from "@testing/documents";
+import { buildDraftDocument, buildFinding } from "@testing/documents";
 import { buildProject, buildRun, DESCRIPTION } from "@testing/factories";
 import { buildErrorResponse } from "@testing/mockApi";
-import { advanceTime, renderApp, setConnected } from "@testing/renderApp";
+import { advanceTime, pressButton, renderApp, setConnected } from "@testing/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Finding } from "@/core/api/documents";
@@ -9,22 +9,8 @@ import type { Finding } from "@/core/api/documents";
 const QUESTION = "Is the taper angle 3 degrees?";
 const ANSWER = "The taper has a half angle of 4 degrees.";
 
-function buildFinding(overrides: Partial<Finding> = {}): Finding {
-  return {
-    id: "finding-1",
-    code: "added_feature",
-    severity: "warning",
-    blockId: "claim-3",
-    claimNumber: 3,
-    span: { start: 42, end: 48 },
-    excerpt: "coiled",
-    params: { feature: "coiled" },
-    ...overrides,
-  };
-}
-
-function buildDocument(findings: Finding[] = [], texts = {}) {
-  const document = buildDraftDocument(texts);
+function buildDocument(findings: Finding[] = []) {
+  const document = buildDraftDocument();
   document.body.questions = [QUESTION];
   document.analysis.findings = findings;
   return document;
@@ -41,13 +27,6 @@ function renderDraft(document = buildDocument(), routes = {}) {
       ...routes,
     },
   });
-}
-
-/** Also waits for a sheet that the press closes. */
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(0);
-  await advanceTime(300);
 }
 
 async function selectTab(name: RegExp) {

@@ -1,20 +1,13 @@
+import { buildFinding } from "@testing/documents";
+
 import type { Finding } from "@/core/api/documents";
 
 import { buildFindingMarks, buildFindingQuote } from "./marks";
 
-function buildFinding(text: string, excerpt: string): Finding {
+function buildExcerptFinding(text: string, excerpt: string): Finding {
   const start = text.indexOf(excerpt);
   const span = { start, end: start + excerpt.length };
-  return {
-    id: "1",
-    code: "missing_antecedent",
-    severity: "error",
-    blockId: "claim-1",
-    claimNumber: 1,
-    span,
-    excerpt,
-    params: {},
-  };
+  return buildFinding({ span, excerpt });
 }
 
 it.each([
@@ -28,11 +21,11 @@ it.each([
     `…${"𠮷".repeat(8)}、the spring、${"𠮷".repeat(8)}…`,
   ],
 ])("quotes whole words and characters around the excerpt of %j", (text, expected) => {
-  expect(buildFindingQuote(buildFinding(text, "the spring"), text).text).toBe(expected);
+  expect(buildFindingQuote(buildExcerptFinding(text, "the spring"), text).text).toBe(expected);
 });
 
 it("quotes only the excerpt without the block's text", () => {
-  const finding = buildFinding("The folding arm of claim 1, with the spring.", "the spring");
+  const finding = buildExcerptFinding("The folding arm of claim 1, with the spring.", "the spring");
 
   expect(buildFindingQuote(finding).text).toBe("the spring");
 });

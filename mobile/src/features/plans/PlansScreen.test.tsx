@@ -1,6 +1,6 @@
 import { buildCredits } from "@testing/factories";
 import { buildErrorResponse, type MockRoutes } from "@testing/mockApi";
-import { advanceTime, renderApp, setConnected } from "@testing/renderApp";
+import { advanceTime, pressButton, renderApp, setConnected } from "@testing/renderApp";
 import { buildSubscription } from "@testing/subscriptions";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
@@ -8,7 +8,6 @@ import type { Subscription } from "@/core/api/subscription";
 import { endSession } from "@/core/auth";
 
 import { FakeBilling } from "../../../dev/billing/FakeBilling";
-import { listFakePlans } from "../../../dev/billing/prices";
 
 const REPORT_ROUTE = "POST /subscription/purchases";
 const STORE_OUTAGE = { [REPORT_ROUTE]: buildErrorResponse(503, "store_unavailable") };
@@ -22,21 +21,6 @@ async function openPlans(routes: MockRoutes = {}, storeChoice: string | null = "
   return app;
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(10);
-}
-
-it.each([
-  ["US", "en-US", "$9.99"],
-  ["CN", "zh-CN", "¥68"],
-  ["TW", "en-TW", "NT$320"],
-  ["KR", "ko-KR", "₩14,000"],
-  ["JP", "ja-JP", "￥1,500"],
-])("prices the fake plans in the currency of %s", (regionCode, languageTag, expectedPrice) => {
-  expect(listFakePlans(regionCode, languageTag)[0]?.formattedPrice).toBe(expectedPrice);
-});
-
 it("computes the annual saving from the store's prices", async () => {
   await openPlans();
 
@@ -45,12 +29,19 @@ it("computes the annual saving from the store's prices", async () => {
   expect(screen.getByRole("radio", { name: /^Pro/ })).toHaveTextContent(/\$799\.99.*Save 17%/);
 });
 
-it("lists the tiers with Subscribe disabled when the store is unavailable", async () => {
+it("lists the tiers when the store is unavailable", async () => {
   await renderApp("/plans");
 
   await screen.findByText("The store is unavailable");
 
   expect(screen.getAllByText(/credits a month$/)).toHaveLength(3);
+});
+
+it("disables Subscribe when the store is unavailable", async () => {
+  await renderApp("/plans");
+
+  await screen.findByText("The store is unavailable");
+
   expect(screen.getByRole("button", { name: "Subscribe to Standard" })).toBeDisabled();
 });
 

@@ -1,14 +1,10 @@
 import { buildRun, CREATED_AT } from "@testing/factories";
-import { renderApp } from "@testing/renderApp";
+import { pressButton, renderApp } from "@testing/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Schemas } from "@/core/api";
 import type { TranslationDocument } from "@/core/api/documents";
 import { openToolForm } from "@/features/runs";
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
 
 describe("the form", () => {
   async function fillForm(text: string) {
@@ -33,7 +29,7 @@ describe("the form", () => {
   it("disables Run when source and target languages match", async () => {
     await fillForm("The arm folds.");
 
-    pressButton(/^From/);
+    await pressButton(/^From/);
     fireEvent.press(screen.getByRole("radio", { name: "English" }));
 
     expect(await screen.findByRole("button", { name: /^Run/ })).toBeDisabled();
@@ -42,7 +38,7 @@ describe("the form", () => {
   it("swaps the languages", async () => {
     await fillForm("The arm folds.");
 
-    pressButton("Swap languages");
+    await pressButton("Swap languages");
 
     expect(screen.getByRole("button", { name: /^From/ })).toHaveTextContent(/English/);
     expect(screen.getByRole("button", { name: /^To/ })).toHaveTextContent(/简体中文/);
@@ -138,7 +134,7 @@ describe("the result", () => {
   it("brings a distant finding into view with the filter", async () => {
     await openResult({ findings: [FINDING] });
 
-    pressButton("Show only marked passages");
+    await pressButton("Show only marked passages");
 
     expect(screen.getByText("“300” became “800”")).toBeOnTheScreen();
   });

@@ -12,11 +12,11 @@ it("does not append the same answer twice", () => {
   expect(appendAnswer(description, "The spring is steel.")).toBe(description);
 });
 
-it("does not take part of a paragraph for an added answer", () => {
+it("does not treat part of a paragraph as an added answer", () => {
   expect(hasAnswer("The spring is steel or bronze.", "The spring is steel")).toBe(false);
 });
 
-it("does not take a blank line for an added answer", () => {
+it("does not treat a blank line as an added answer", () => {
   expect(hasAnswer("The arm folds.\n\nIt locks.", "")).toBe(false);
 });
 
@@ -25,6 +25,6 @@ it.each([
   ["The taper is 3 degrees.", "en", false],
   ["是的", "zh-Hans", true],
   ["套筒由铝制成。", "zh-Hans", false],
-] as const)("judges whether %s (%s) is too short: %s", (answer, language, expected) => {
+] as const)("reports whether %s (%s) is too short: %s", (answer, language, expected) => {
   expect(isAnswerTooShort(answer, language)).toBe(expected);
 });

@@ -1,6 +1,12 @@
-import { CREATED_AT } from "@testing/factories";
+import { ATTACHMENT } from "@testing/factories";
 import { buildErrorResponse } from "@testing/mockApi";
-import { advanceTime, renderApp, setConnected } from "@testing/renderApp";
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  setConnected,
+  SHEET_ANIMATION_MS,
+} from "@testing/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, type UploadResult, UploadType } from "expo-file-system";
@@ -8,7 +14,6 @@ import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { Linking } from "react-native";
 
-import type { AttachmentWithText } from "@/core/api/attachments";
 import { nativeUploader } from "@/core/services/uploader";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -22,25 +27,6 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg", PNG: "png" },
 }));
 
-const CAPTURE_URL = "/projects/project-1/capture";
-const ATTACHMENT_URL = "/projects/project-1/attachments/file-1";
-const ATTACHMENT: AttachmentWithText = {
-  id: "file-1",
-  projectId: "project-1",
-  filename: "명세서.pdf",
-  kind: "pdf",
-  mediaType: "application/pdf",
-  sizeBytes: 2048,
-  language: "en",
-  status: "ready",
-  failureCode: null,
-  failureLimit: null,
-  characterCount: 8,
-  isDrawing: false,
-  hasPreview: false,
-  createdAt: CREATED_AT,
-  extractedText: "A hlnge.",
-};
 const CREATED_RESPONSE = { status: 201, body: JSON.stringify(ATTACHMENT), headers: {} };
 
 const upload = jest.fn<Promise<UploadResult>, Parameters<File["upload"]>>();
@@ -67,8 +53,8 @@ function mockManipulator(width: number, height: number) {
   return { ...context, saveAsync };
 }
 
-function openScreen(url: string, routes = {}) {
-  return renderApp(url, {
+function openCapture(routes = {}) {
+  return renderApp("/projects/project-1/capture", {
     routes: {
       "GET /attachments/file-1/text": ATTACHMENT,
       "PATCH /attachments/file-1": (changes: object) => ({ ...ATTACHMENT, ...changes }),
@@ -78,16 +64,10 @@ function openScreen(url: string, routes = {}) {
   });
 }
 
-/** Presses the topmost button with that name: a sheet's precedes the one in its screen's footer. */
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole("button", { name }))[0]!);
-  await advanceTime(300);
-}
-
 async function startPendingUpload(bytesSent: number) {
   let finishUpload = (_result: UploadResult) => {};
   upload.mockReturnValue(new Promise((resolve) => (finishUpload = resolve)));
-  const { api } = await openScreen(CAPTURE_URL);
+  const { api } = await openCapture();
   await pressButton(/Pick a file/);
   const { signal, onProgress } = upload.mock.lastCall![1]!;
   act(() => onProgress!({ bytesSent, totalBytes: 100 }));
@@ -103,7 +83,7 @@ beforeEach(() => {
 describe("permissions", () => {
   it("links to Settings when the camera is denied", async () => {
     mockResult(ImagePicker.requestCameraPermissionsAsync, { granted: false });
-    await openScreen(CAPTURE_URL);
+    await openCapture();
     await pressButton(/Take a photo/);
 
     await pressButton("Open Settings");
@@ -113,7 +93,7 @@ describe("permissions", () => {
 
   it("explains denied photo access", async () => {
     mockResult(ImagePicker.getMediaLibraryPermissionsAsync, { status: "denied" });
-    await openScreen(CAPTURE_URL);
+    await openCapture();
 
     await pressButton(/Choose from library/);
 
@@ -128,7 +108,7 @@ describe("images", () => {
     mockResult(ImagePicker.launchCameraAsync, {
       assets: [{ uri: "file:///cache/1.heic", mimeType: "image/heic" }],
     });
-    await openScreen(CAPTURE_URL);
+    await openCapture();
     await pressButton(/Take a photo/);
 
     await pressButton("Use this picture");
@@ -140,7 +120,7 @@ describe("images", () => {
   it("crops with a screen reader's adjust gesture", async () => {
     const { crop } = mockManipulator(1000, 2000);
     mockDocument({ name: "Hinge.png", mimeType: "image/png" });
-    await openScreen(CAPTURE_URL);
+    await openCapture();
     await pressButton(/Pick a file/);
 
     fireEvent(screen.getByLabelText("Top left corner"), "accessibilityAction", {
@@ -154,7 +134,7 @@ describe("images", () => {
 
 describe("upload", () => {
   it("sends the token, the original name and the language", async () => {
-    await openScreen(CAPTURE_URL);
+    await openCapture();
 
     await pressButton(/Pick a file/);
 
@@ -194,7 +174,7 @@ describe("upload", () => {
 
   it("refuses a file over 20 MB without sending it", async () => {
     mockDocument({ size: 20 * 1024 * 1024 + 1 });
-    await openScreen(CAPTURE_URL);
+    await openCapture();
 
     await pressButton(/Pick a file/);
 
@@ -204,7 +184,7 @@ describe("upload", () => {
 
   it("sends the same file again after a lost connection", async () => {
     upload.mockRejectedValueOnce(new Error("connection reset"));
-    await openScreen(CAPTURE_URL);
+    await openCapture();
     await pressButton(/Pick a file/);
 
     await pressButton("Try again");
@@ -213,7 +193,7 @@ describe("upload", () => {
   });
 
   it("is disabled offline", async () => {
-    await openScreen(CAPTURE_URL);
+    await openCapture();
 
     await setConnected(false);
 
@@ -223,7 +203,7 @@ describe("upload", () => {
 
 describe("review", () => {
   async function openReview(routes = {}) {
-    const app = await openScreen(CAPTURE_URL, routes);
+    const app = await openCapture(routes);
     await pressButton(/Pick a file/);
     fireEvent.changeText(screen.getByLabelText("Text we found"), "A hinge.");
     return app;
@@ -253,8 +233,9 @@ describe("review", () => {
   it("deletes a discarded upload", async () => {
     const { api } = await openReview();
     await pressButton("Discard");
-
-    await pressButton("Discard");
+    const [confirmButton] = screen.getAllByRole("button", { name: "Discard" });
+    fireEvent.press(confirmButton!);
+    await advanceTime(SHEET_ANIMATION_MS);
 
     expect(api.listRequestBodies("DELETE /attachments/file-1")).toHaveLength(1);
   });
@@ -266,51 +247,4 @@ describe("review", () => {
 
     expect(deleteTemporaryFile).toHaveBeenCalledWith("file:///cache/1.pdf");
   });
-});
-
-describe("an attachment's screen", () => {
-  it("keeps unsaved corrections when the app restarts", async () => {
-    await openScreen(ATTACHMENT_URL);
-    fireEvent.changeText(await screen.findByLabelText("Text we found"), "A hinge.");
-    screen.unmount();
-
-    await openScreen(ATTACHMENT_URL);
-
-    expect(await screen.findByLabelText("Text we found")).toHaveDisplayValue("A hinge.");
-  });
-
-  it("reads the file again in the chosen language", async () => {
-    const { api } = await openScreen(ATTACHMENT_URL, {
-      "POST /attachments/file-1/retry": ATTACHMENT,
-    });
-    await pressButton("Read again in another language");
-    fireEvent.press(screen.getByRole("radio", { name: "한국어" }));
-
-    await pressButton("Read again");
-
-    expect(api.listRequestBodies("POST /attachments/file-1/retry")).toEqual([{ language: "ko" }]);
-  });
-
-  it("names the limit that a failed file exceeded", async () => {
-    const failure = { status: "failed", failureCode: "too_many_pages", failureLimit: 300 };
-
-    await openScreen(ATTACHMENT_URL, {
-      "GET /attachments/file-1/text": { ...ATTACHMENT, ...failure },
-    });
-
-    expect(await screen.findByText(/more than 300 pages/)).toBeOnTheScreen();
-  });
-});
-
-it("drops a deleted attachment from a tool form's selection", async () => {
-  const formUrl = "/tools/drafting?projectId=project-1";
-  await openScreen(formUrl, { "GET /projects/project-1/attachments": { items: [ATTACHMENT] } });
-  await pressButton(/^Attachments/);
-  fireEvent.press(screen.getByRole("checkbox", { name: /명세서/ }));
-  await screen.findByText("1 selected");
-  screen.unmount();
-
-  await openScreen(formUrl);
-
-  expect(await screen.findByText("None")).toBeOnTheScreen();
 });
