@@ -33,6 +33,14 @@ module.exports = defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
+  { rules: { curly: ["error", "multi-line"] } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: ["**/*.{test,spec}.*", "mobile/testing/**"],
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+    },
+  },
   { files: ["mobile/src/**"], ignores: ["**/*.test.*"], rules: restrictImports() },
   {
     files: ["mobile/src/core/**", "mobile/src/shared/**"],

@@ -36,8 +36,9 @@ function checkBundle(outputDirectory: string, platform: string): void {
   if (!sources.some((source) => source.endsWith("mobile/index.ts"))) {
     throw new Error(`${platform} bundle does not contain the production entry`);
   }
-  if (devSources.length > 0)
+  if (devSources.length > 0) {
     throw new Error(`${platform} bundle contains ${devSources.join(", ")}`);
+  }
   if (byteCount > MAX_BUNDLE_BYTES) {
     throw new Error(
       `${platform} bundle must be at most ${MAX_BUNDLE_BYTES} bytes, got ${byteCount}`,

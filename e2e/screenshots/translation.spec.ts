@@ -8,8 +8,9 @@ test("translation form @main", async ({ page, t, language, account, sample, capt
   await expect(page.getByRole("button", { name: sample.title })).toBeVisible();
   await captureScreen("translation-form-empty");
 
-  if (language === "en")
+  if (language === "en") {
     await page.getByRole("button", { name: t("translation.form.swap") }).click();
+  }
   await sourceField.fill(SAMPLE_SOURCE_TEXT);
   await sourceField.evaluate((element) => element.scrollTo(0, 0));
   await captureScreen("translation-form");

@@ -30,8 +30,9 @@ export async function startApiServer(): Promise<ApiServer> {
       stdio: ["ignore", "ignore", "inherit"],
     },
   );
-  if (!(await waitUntilHealthy(child, url)))
+  if (!(await waitUntilHealthy(child, url))) {
     throw new Error(`API exited with code ${child.exitCode}`);
+  }
   return {
     url,
     stop: async () => {

@@ -58,7 +58,8 @@ export async function extendDraft(
   const flaggedIds = document.analysis.findings.map(({ blockId }) => blockId);
   const paragraphs = document.body.sections.at(-1)?.paragraphs ?? [];
   const texts = paragraphs.filter(({ id }) => !flaggedIds.includes(id)).map(({ text }) => text);
-  while (document.analysis.wordCount < wordCount)
+  while (document.analysis.wordCount < wordCount) {
     document = await appendParagraphs(account, run, texts);
+  }
   return document;
 }

@@ -94,9 +94,11 @@ export const test = base.extend<Fixtures, { apiUrl: string }>({
 
   setOffline: async ({ context, apiUrl }, provide) =>
     provide(async (isOffline) => {
-      if (isOffline)
+      if (isOffline) {
         await context.route(`${apiUrl}/**`, (route) => route.abort("internetdisconnected"));
-      else await context.unroute(`${apiUrl}/**`);
+      } else {
+        await context.unroute(`${apiUrl}/**`);
+      }
       for (const page of context.pages()) {
         await page.evaluate((isOnline) => {
           Object.defineProperty(navigator, "onLine", { value: isOnline, configurable: true });

@@ -31,8 +31,9 @@ export const test = base.extend<{ captureScreen: (name: string) => Promise<void>
         () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
       );
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
-      if (["light", "dark"].includes(project.name))
+      if (["light", "dark"].includes(project.name)) {
         expect.soft(await listSeriousViolations(page), name).toEqual([]);
+      }
     });
   },
 });

@@ -20,8 +20,9 @@ const TRADITIONAL_CHINESE_TAG = /^zh-(Hant|TW|HK|MO)/;
 /** Returns the first supported language among the device's locales, or English. */
 export function selectLanguage(locales: Pick<Locale, "languageCode" | "languageTag">[]): Language {
   for (const { languageCode, languageTag } of locales) {
-    if (languageCode === "zh")
+    if (languageCode === "zh") {
       return TRADITIONAL_CHINESE_TAG.test(languageTag) ? "zh-Hant" : "zh-Hans";
+    }
     const language = LANGUAGES.find((candidate) => candidate === languageCode);
     if (language) return language;
   }

@@ -41,8 +41,9 @@ it("erases a removed query", async () => {
 it("evicts the least recently opened query past 4 MB", async () => {
   const client = await openCache();
 
-  for (const key of ["first", "second", "first", "third"])
+  for (const key of ["first", "second", "first", "third"]) {
     client.setQueryData([key], "x".repeat(1_500_000));
+  }
 
   expect(listKeys(await openCache())).toEqual(["first", "third"]);
 });

@@ -39,8 +39,9 @@ export function buildFindingQuote(
   let prefix = blockText.slice(Math.max(0, span.start - CONTEXT_LENGTH), span.start);
   let suffix = blockText.slice(span.end, span.end + CONTEXT_LENGTH);
   if (prefix && span.start > CONTEXT_LENGTH) prefix = `…${prefix.replace(PARTIAL_FIRST_WORD, "")}`;
-  if (span.end + CONTEXT_LENGTH < blockText.length)
+  if (span.end + CONTEXT_LENGTH < blockText.length) {
     suffix = `${suffix.replace(PARTIAL_LAST_WORD, "")}…`;
+  }
   const start = prefix.length;
   return {
     text: (prefix + excerpt + suffix).replaceAll("\n", " "),

@@ -66,8 +66,9 @@ function TabBarBackground(): ReactNode {
   const scheme = useIsDark() ? "dark" : "light";
   const style = [StyleSheet.absoluteFill, styles.background];
   if (Platform.OS !== "ios") return <View style={[style, styles.opaque]} />;
-  if (isLiquidGlassAvailable() && isGlassEffectAPIAvailable())
+  if (isLiquidGlassAvailable() && isGlassEffectAPIAvailable()) {
     return <GlassView colorScheme={scheme} style={style} />;
+  }
   return <BlurView tint={scheme} intensity={90} style={style} />;
 }
 

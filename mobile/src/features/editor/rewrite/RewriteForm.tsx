@@ -84,11 +84,13 @@ export function SuggestButton({
   function getDisabledReason(): string | undefined {
     if (isPending) return undefined;
     // After an error, a retry can still fetch a counted suggestion whose response was lost.
-    if (remainingCount === 0 && !error)
+    if (remainingCount === 0 && !error) {
       return t("editor.errors.rewrite_limit_reached", { limit: rewritesPerDraft });
+    }
     if (instruction?.trim() === "") return t("editor.rewrite.needsInstruction");
-    if (countCharacters(instruction ?? "") > maxInstructionLength)
+    if (countCharacters(instruction ?? "") > maxInstructionLength) {
       return t("common.tooLong", { limit: maxInstructionLength });
+    }
     return offlineReason;
   }
 

@@ -62,9 +62,11 @@ export function useResolveConflictMutation(
           baseClaimIds: claimIds,
         });
       }
-      if (choice === "insert")
+      if (choice === "insert") {
         await sendOperation(queue, edit.documentId, claimIds, buildInsertion(edit, preview));
-      else void refetchDocument(edit.documentId);
+      } else {
+        void refetchDocument(edit.documentId);
+      }
       return queue.discardEdit(edit);
     },
   });

@@ -142,10 +142,13 @@ export class EditQueue {
     await this.writeEdit(key, { ...edit, unconfirmedRequest: request });
     const result = await sendText(edit, request);
     if (!this.isActive) return false;
-    if (!(result instanceof ApiError)) await this.recordSuccess(key, request, result);
-    else if (REFUSAL_STATUSES.includes(result.status))
+    if (!(result instanceof ApiError)) {
+      await this.recordSuccess(key, request, result);
+    } else if (REFUSAL_STATUSES.includes(result.status)) {
       await this.recordRefusal(key, request, result);
-    else return false;
+    } else {
+      return false;
+    }
     return true;
   }
 

@@ -62,8 +62,9 @@ export async function sendOperation(
   try {
     const document = await updateDocument(documentId, update).catch((error: unknown) => {
       // Only the response may have been lost. The request ID makes a second attempt safe.
-      if (error instanceof ApiError && error.status === 0)
+      if (error instanceof ApiError && error.status === 0) {
         return updateDocument(documentId, update);
+      }
       throw error;
     });
     await cacheDocument(document);

@@ -69,8 +69,9 @@ export const BlockFindings = memo(function BlockFindings(props: BlockFindingsPro
   }
   const cards = renderFindingCards(props);
   if (cards.length > 0) return <Column gap="sm">{cards.slice(0, MAX_FINDING_COUNT)}</Column>;
-  if (status === "saving")
+  if (status === "saving") {
     return <Tag icon={SAVE_STATUS_ICONS.saving} label={t("editor.checks.running")} />;
+  }
   const block = findBlock(document, blockId);
   if (!block?.text.trim()) return null;
   const isClaim = block.kind === "claim";

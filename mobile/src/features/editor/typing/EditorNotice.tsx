@@ -69,8 +69,9 @@ function SyncNotice({
       : getErrorMessage(new ApiError(httpStatus, code, code, params));
     return <StatusRow icon={CircleAlert} isAlert message={message} />;
   }
-  if (status === "notStored")
+  if (status === "notStored") {
     return <StatusRow icon={CircleAlert} isAlert message={t("editor.bar.notStored")} />;
+  }
 
   const isRenumbered = listClaimIds(document).join() !== edit.baseClaimIds.join();
   const isChanged = !pendingEdit && findBlock(document, edit.blockId)?.text !== edit.text;

@@ -26,8 +26,9 @@ export function EditorScreen(): ReactNode {
   // Leaving sends the last keystrokes without the autosave delay.
   useEffect(() => () => void queue.syncEdits(), [queue]);
 
-  if (query.data)
+  if (query.data) {
     return <DocumentEditor key={params.blockId} document={query.data} params={params} />;
+  }
   return (
     <Screen header={<NavigationBar isModal />}>
       <QueryFallback query={query} skeleton={<Skeleton shape="paragraphs" count={2} />} />

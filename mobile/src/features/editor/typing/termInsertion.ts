@@ -68,8 +68,9 @@ function countTypedCharacters(precedingText: string, term: string): number {
     if (
       startsWord &&
       precedingText.slice(start).toLowerCase() === term.slice(0, length).toLowerCase()
-    )
+    ) {
       return length;
+    }
   }
   return 0;
 }

@@ -20,14 +20,16 @@ export function createHistory(text: string): TextHistory {
 export function findChangeEnd(previousText: string, text: string): number {
   const sharedLength = Math.min(previousText.length, text.length);
   let prefixLength = 0;
-  while (prefixLength < sharedLength && previousText[prefixLength] === text[prefixLength])
+  while (prefixLength < sharedLength && previousText[prefixLength] === text[prefixLength]) {
     prefixLength++;
+  }
   let suffixLength = 0;
   while (
     prefixLength + suffixLength < sharedLength &&
     previousText.at(-1 - suffixLength) === text.at(-1 - suffixLength)
-  )
+  ) {
     suffixLength++;
+  }
   return text.length - suffixLength;
 }
 

@@ -36,8 +36,9 @@ export function ObjectionCard({
   output,
   language,
 }: ObjectionProps & { language: Language }): ReactNode {
-  if (objection.origin === "check")
+  if (objection.origin === "check") {
     return <CheckObjectionCard objection={objection} output={output} />;
+  }
   const { title, reason, response } = objection;
   return (
     <ObjectionLayout
@@ -141,8 +142,9 @@ function EditorLinks({ objection: { quote, claims }, output }: ObjectionProps): 
     blockId,
     label: t("mockExam.editClaim", { number }),
   }));
-  if (quote?.claimNumber === null)
+  if (quote?.claimNumber === null) {
     links.push({ blockId: quote.blockId, label: t("mockExam.editPassage") });
+  }
   return (
     <Row wrap gap="lg">
       {links.map(({ blockId, label }) => (

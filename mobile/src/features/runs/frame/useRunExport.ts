@@ -38,11 +38,13 @@ export function useRunExport(run: Run, version: number): RunExport {
 
   const mutation = useMutation({
     mutationFn: async (action: ExportAction) => {
-      if (action === "copy")
+      if (action === "copy") {
         await Clipboard.setStringAsync(await queryClient.fetchQuery(textOptions));
-      else if (action === "share")
+      } else if (action === "share") {
         await sharing.shareText(await queryClient.fetchQuery(textOptions));
-      else await sharing.shareFile(await exportRunFile(run.id, action));
+      } else {
+        await sharing.shareFile(await exportRunFile(run.id, action));
+      }
     },
   });
 

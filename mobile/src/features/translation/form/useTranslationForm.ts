@@ -56,8 +56,9 @@ export function useTranslationForm(): TranslationForm {
   function getDisabledReason(): string | undefined {
     const limit = limits.maxTranslationLength;
     if (sourceLanguage === form.outputLanguage) return t("translation.errors.same_language");
-    if (characterCount > limit)
+    if (characterCount > limit) {
       return t("common.errors.text_too_long", { length: characterCount, limit });
+    }
     const hasText = attachedCount > 0 || sourceText.trim() !== "";
     return hasText ? undefined : t("translation.errors.source_text_missing");
   }
