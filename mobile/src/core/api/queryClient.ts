@@ -5,7 +5,7 @@ import { ApiError } from "./errors";
 // With the default timer, a second tap can run before `isPending` has disabled its button.
 notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
-function shouldRetry(failureCount: number, error: Error): boolean {
+function shouldRetryQuery(failureCount: number, error: Error): boolean {
   const isRefusal = error instanceof ApiError && error.status >= 400 && error.status < 500;
   return !isRefusal && failureCount < 1;
 }
@@ -13,7 +13,7 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Garbage collection would also remove a query from the offline cache.
-    queries: { gcTime: Infinity, staleTime: 5_000, retry: shouldRetry },
+    queries: { gcTime: Infinity, staleTime: 5_000, retry: shouldRetryQuery },
     // Fail at once when offline; a paused mutation would run later, when the user has moved on.
     mutations: { networkMode: "always", gcTime: 0 },
   },

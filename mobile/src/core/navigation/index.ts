@@ -18,7 +18,7 @@ export const routes = {
   changes: (documentId: string) => `/documents/${documentId}/changes`,
   credits: "/credits",
   plans: "/plans",
-  plansAfterShortBalance: "/plans?returnAfterPurchase=true",
+  plansForInsufficientBalance: "/plans?returnAfterPurchase=true",
   settings: "/settings",
   deleteAccount: "/delete-account",
   yourData: "/your-data",

@@ -1,6 +1,6 @@
 import { buildRun } from "@testing/factories";
 import { buildErrorResponse } from "@testing/mockApi";
-import { advanceTime, renderApp } from "@testing/renderApp";
+import { advanceTime, pressButton, renderApp } from "@testing/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Schemas } from "@/core/api";
@@ -43,10 +43,6 @@ async function openResult(verdict: Schemas["DirectionVerdict"]) {
   const run = buildRun({ tool: "discovery", status: "done", output });
   await renderApp("/runs/run-1", { routes: { "GET /runs/run-1": run } });
   await screen.findByRole("heading", { name: "Sliding sleeve" });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function selectParameter(rowName: RegExp, parameterName: RegExp) {

@@ -1,6 +1,6 @@
 import { buildCredits, buildPage, buildProject, buildRun, DESCRIPTION } from "@testing/factories";
 import { buildErrorResponse } from "@testing/mockApi";
-import { renderApp, setConnected } from "@testing/renderApp";
+import { pressButton, renderApp, setConnected } from "@testing/renderApp";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 const FORM_URL = "/tools/drafting?projectId=project-1";
@@ -9,10 +9,6 @@ async function openForm(routes = {}) {
   const app = await renderApp(FORM_URL, { routes });
   await screen.findByRole("button", { name: /Foldable drone arm/ });
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("starts from the project's description", async () => {
@@ -76,7 +72,7 @@ it("names the AI provider before the run starts", async () => {
   expect(await screen.findByText(/Your text goes to Test AI/)).toBeOnTheScreen();
 });
 
-it("offers Plans when the balance is short", async () => {
+it("offers Plans when the balance is insufficient", async () => {
   await openForm({ "GET /credits": buildCredits(5) });
 
   await pressButton(/^Run/);

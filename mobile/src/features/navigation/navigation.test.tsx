@@ -1,6 +1,6 @@
 import { buildCredits, buildPage, buildRun, CREATED_AT } from "@testing/factories";
 import { buildErrorResponse } from "@testing/mockApi";
-import { advanceTime, renderApp } from "@testing/renderApp";
+import { advanceTime, pressButton, renderApp } from "@testing/renderApp";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
@@ -8,10 +8,6 @@ const NOT_FOUND = buildErrorResponse(404, "not_found");
 const RUN_SUMMARY = { ...buildRun({ status: "done" }), claimCount: 12, editedAt: null };
 const RESERVATION = { runId: "run-1", reason: "reserve", delta: -20, createdAt: CREATED_AT };
 const REFUND = { ...RESERVATION, reason: "refund", delta: 20 };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 it("opens a screen once for a double tap", async () => {
   await renderApp("/");

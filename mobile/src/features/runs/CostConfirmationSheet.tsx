@@ -31,7 +31,7 @@ interface CostConfirmationSheetProps {
   onStarted?: () => void;
 }
 
-/** Confirms the cost and starts the run or, when the balance is short, offers Plans. */
+/** Confirms the cost and starts the run or, when the balance is insufficient, offers Plans. */
 export function CostConfirmationSheet({
   controller,
   newRun,
@@ -45,7 +45,7 @@ export function CostConfirmationSheet({
   const balance = creditsQuery.data?.balance;
   // Once the run has started, the balance already excludes its cost.
   const isStarting = startRun.isPending || startRun.isSuccess;
-  const isShort = !isStarting && balance !== undefined && balance < cost;
+  const isInsufficient = !isStarting && balance !== undefined && balance < cost;
   const error = hasErrorCode(startRun.error, "not_found")
     ? t("runs.confirmation.sourceDeleted")
     : startRun.error;
@@ -61,10 +61,12 @@ export function CostConfirmationSheet({
 
   const footer = (
     <>
-      {isShort ? (
+      {isInsufficient ? (
         <Button
           label={t("runs.confirmation.seePlans")}
-          onPress={() => controller.closeThen(() => router.push(routes.plansAfterShortBalance))}
+          onPress={() =>
+            controller.closeThen(() => router.push(routes.plansForInsufficientBalance))
+          }
         />
       ) : (
         <>
@@ -88,7 +90,7 @@ export function CostConfirmationSheet({
     <Sheet
       controller={controller}
       title={
-        isShort
+        isInsufficient
           ? t("runs.confirmation.shortTitle", { count: cost - balance })
           : t("runs.confirmation.title", { count: cost })
       }
@@ -97,7 +99,7 @@ export function CostConfirmationSheet({
     >
       {balance === undefined && <SectionFallback query={creditsQuery} />}
       {balance !== undefined && <CostRows newRun={newRun} balance={balance} />}
-      {isShort ? <PlanOffer /> : <RunTerms newRun={newRun} />}
+      {isInsufficient ? <PlanOffer /> : <RunTerms newRun={newRun} />}
     </Sheet>
   );
 }
