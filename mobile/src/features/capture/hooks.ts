@@ -20,6 +20,7 @@ import {
 import { useServices } from "@/core/services";
 
 const POLL_INTERVAL_MS = 1_000;
+const POLL_BACKOFF_STEP_MS = 100;
 
 function getAttachmentKey(projectId: string, attachmentId: string): string[] {
   return [...queryKeys.projectAttachments(projectId), attachmentId];
@@ -44,7 +45,9 @@ export function useAttachmentQuery(
   return useQuery({
     queryKey: getAttachmentKey(projectId, attachmentId),
     queryFn: () => getAttachment(attachmentId),
-    refetchInterval: ({ state }) => (isProcessing(state.data) ? POLL_INTERVAL_MS : false),
+    // A file that needs no OCR is ready in well under POLL_INTERVAL_MS.
+    refetchInterval: ({ state: { data, dataUpdateCount } }) =>
+      isProcessing(data) && Math.min(dataUpdateCount * POLL_BACKOFF_STEP_MS, POLL_INTERVAL_MS),
   });
 }
 

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { ProjectSummary } from "@/core/api/projects";
 import { createStyles, spacing } from "@/core/theme";
 import { formatProjectDetails, ProjectMenuButton, useProjectSearch } from "@/features/projects";
 import {
@@ -21,7 +22,7 @@ interface ProjectListProps {
   onDeleted: (projectId: string) => void;
 }
 
-export function ProjectList({ selectedId, onSelect, onDeleted }: ProjectListProps): ReactNode {
+export function ProjectList(props: ProjectListProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { search, setSearch, query, projects } = useProjectSearch();
@@ -36,20 +37,7 @@ export function ProjectList({ selectedId, onSelect, onDeleted }: ProjectListProp
           keyboardDismissMode="on-drag"
           onRefresh={query.refetch}
           onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-          renderItem={({ item }) => (
-            // A rename moves the row. If it were flattened, iOS would dismiss its open sheet.
-            <View
-              collapsable={false}
-              style={[styles.row, item.id === selectedId && styles.selected]}
-            >
-              <ListRow
-                title={item.title}
-                subtitle={formatProjectDetails(item)}
-                onPress={() => onSelect(item.id)}
-                action={<ProjectMenuButton project={item} onDeleted={() => onDeleted(item.id)} />}
-              />
-            </View>
-          )}
+          renderItem={({ item }) => <ProjectRow project={item} {...props} />}
           ListEmptyComponent={
             <EmptyState
               figure={<MagnifierFigure />}
@@ -65,6 +53,28 @@ export function ProjectList({ selectedId, onSelect, onDeleted }: ProjectListProp
     </>
   );
 }
+
+const ProjectRow = memo(function ProjectRow({
+  project,
+  selectedId,
+  onSelect,
+  onDeleted,
+}: ProjectListProps & { project: ProjectSummary }): ReactNode {
+  // Subscribes to the language, which `formatProjectDetails` reads.
+  useTranslation();
+  const styles = useStyles();
+  return (
+    // A rename moves the row. If it were flattened, iOS would dismiss its open sheet.
+    <View collapsable={false} style={[styles.row, project.id === selectedId && styles.selected]}>
+      <ListRow
+        title={project.title}
+        subtitle={formatProjectDetails(project)}
+        onPress={() => onSelect(project.id)}
+        action={<ProjectMenuButton project={project} onDeleted={() => onDeleted(project.id)} />}
+      />
+    </View>
+  );
+});
 
 const useStyles = createStyles((colors) => ({
   search: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
