@@ -9,7 +9,6 @@ import {
   Button,
   Column,
   Divider,
-  ListBody,
   NavigationBar,
   QueryFallback,
   Row,
@@ -18,6 +17,7 @@ import {
   SectionTitle,
   Skeleton,
   Text,
+  VirtualizedBody,
 } from "@/shared/components";
 import { formatNumber } from "@/shared/format";
 
@@ -39,7 +39,7 @@ export function CreditsScreen(): ReactNode {
   return (
     <Screen header={<NavigationBar title={t("credits.title")} />}>
       {credits ? (
-        <ListBody
+        <VirtualizedBody
           // A capture only settles its reservation, and changes no balance.
           data={credits.ledger.filter((entry) => entry.reason !== "capture")}
           renderItem={({ item }) => <LedgerRow entry={item} />}

@@ -11,12 +11,12 @@ import { formatUpdateDate } from "@/features/projects";
 import { RunRow, useProjectRunsQuery } from "@/features/runs";
 import {
   Column,
-  ListBody,
   PageTitle,
   SectionFallback,
   SectionTitle,
   Text,
   TextButton,
+  VirtualizedBody,
 } from "@/shared/components";
 import { formatNumber } from "@/shared/format";
 
@@ -33,7 +33,7 @@ export function ProjectDetail({
   const { t } = useTranslation();
   const runsQuery = useProjectRunsQuery(project.id);
   return (
-    <ListBody
+    <VirtualizedBody
       data={runsQuery.data}
       renderItem={({ item }) => <RunRow run={item} />}
       onRefresh={() => refetchActiveQueries(queryKeys.project(project.id))}

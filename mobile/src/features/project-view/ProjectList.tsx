@@ -7,12 +7,12 @@ import { createStyles, spacing } from "@/core/theme";
 import { formatProjectDetails, ProjectMenuButton, useProjectSearch } from "@/features/projects";
 import {
   EmptyState,
-  ListBody,
   ListRow,
   pageColumnStyle,
   QueryFallback,
   SearchField,
   Skeleton,
+  VirtualizedBody,
 } from "@/shared/components";
 import { MagnifierFigure } from "@/shared/figures";
 
@@ -32,7 +32,7 @@ export function ProjectList(props: ProjectListProps): ReactNode {
         <SearchField label={t("projects.search")} value={search} onChangeText={setSearch} />
       </View>
       {projects ? (
-        <ListBody
+        <VirtualizedBody
           data={projects}
           keyboardDismissMode="on-drag"
           onRefresh={query.refetch}

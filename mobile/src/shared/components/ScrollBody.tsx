@@ -62,17 +62,17 @@ export function ScrollBody({ children, onRefresh, style }: ScrollBodyProps): Rea
   );
 }
 
-interface ListBodyProps<Item> extends Omit<FlatListProps<Item>, "onRefresh"> {
+interface VirtualizedBodyProps<Item> extends Omit<FlatListProps<Item>, "onRefresh"> {
   ref?: Ref<FlatList<Item>>;
   onRefresh?: RefreshHandler;
 }
 
 /** A screen's virtualized list. */
-export function ListBody<Item>({
+export function VirtualizedBody<Item>({
   onRefresh,
   contentContainerStyle,
   ...props
-}: ListBodyProps<Item>): ReactNode {
+}: VirtualizedBodyProps<Item>): ReactNode {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"

@@ -31,7 +31,7 @@ export { ProgressBar } from "./ProgressBar";
 export { NotFoundState, QueryFallback, SectionFallback } from "./QueryFallback";
 export { Quote } from "./Quote";
 export { pageColumnStyle, Screen, TabBarHeightContext } from "./Screen";
-export { ListBody, ScrollBody } from "./ScrollBody";
+export { ScrollBody, VirtualizedBody } from "./ScrollBody";
 export { SearchField } from "./SearchField";
 export { SectionTitle } from "./SectionTitle";
 export { SegmentedControl } from "./SegmentedControl";

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { type FlatListProps, View } from "react-native";
 
-import { ListBody } from "@/shared/components";
+import { VirtualizedBody } from "@/shared/components";
 
 import type { DraftNavigation } from "../useDraftNavigation";
 import { Highlight } from "./Highlight";
@@ -34,7 +34,7 @@ export function RowList({
 }: RowListProps): ReactNode {
   const targetIndex = rows.findIndex(({ key }) => key === navigation.target?.rowKey);
   return (
-    <ListBody
+    <VirtualizedBody
       ref={listRef}
       data={rows}
       keyExtractor={({ key }) => String(key)}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "@/core/api";
 import type { Language } from "@/core/i18n";
 import { spacing } from "@/core/theme";
-import { EmptyState, ListBody, SectionTitle, Text } from "@/shared/components";
+import { EmptyState, SectionTitle, Text, VirtualizedBody } from "@/shared/components";
 import { StackedSheetsFigure } from "@/shared/figures";
 
 import { formatBlockLabel } from "../blocks";
@@ -27,7 +27,7 @@ export function ChangeList({
     .filter(({ kind, number, oldNumber }) => kind === "claim" && number !== oldNumber)
     .at(-1);
   return (
-    <ListBody
+    <VirtualizedBody
       data={changes}
       keyExtractor={({ blockId }) => blockId}
       onRefresh={onRefresh}

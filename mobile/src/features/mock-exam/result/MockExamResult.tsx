@@ -8,7 +8,7 @@ import type { Finding } from "@/core/api/documents";
 import type { Run, ToolOutput } from "@/core/api/runs";
 import { spacing } from "@/core/theme";
 import { ModelAttribution, ResultScreen } from "@/features/runs";
-import { Column, EmptyState, ListBody, Note, SectionTitle } from "@/shared/components";
+import { Column, EmptyState, Note, SectionTitle, VirtualizedBody } from "@/shared/components";
 import { MagnifierFigure } from "@/shared/figures";
 import { joinDetails } from "@/shared/text";
 
@@ -44,7 +44,7 @@ export function MockExamResult({ run, output }: MockExamResultProps): ReactNode 
 
   return (
     <ResultScreen run={run}>
-      <ListBody
+      <VirtualizedBody
         data={[...objections, ...otherFindings]}
         keyExtractor={(_item, index) => String(index)}
         renderItem={renderItem}

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import type { Run } from "@/core/api/runs";
 import { spacing } from "@/core/theme";
 import { ModelAttribution } from "@/features/runs";
-import { Column, ListBody, SegmentedControl, TextButton } from "@/shared/components";
+import { Column, SegmentedControl, TextButton, VirtualizedBody } from "@/shared/components";
 
 import { Glossary } from "./Glossary";
 import { isMarked, listSegmentItems } from "./segmentItems";
@@ -53,7 +53,7 @@ export function TranslationBody({
     </Column>
   );
   return (
-    <ListBody
+    <VirtualizedBody
       data={view === "terms" ? [] : visibleItems}
       keyExtractor={({ segment }) => segment.id}
       renderItem={({ item }) => (
