@@ -15,8 +15,8 @@ import {
   LANGUAGE_OPTIONS,
   ListRow,
   NavigationBar,
-  OptionList,
   PageTitle,
+  RadioGroup,
   Screen,
   ScrollBody,
   SectionTitle,
@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollBody>
         <PageTitle title={t("account.settings.title")} />
         <SectionTitle title={t("common.language")} />
-        <OptionList
+        <RadioGroup
           title={t("common.language")}
           options={LANGUAGE_OPTIONS}
           value={language}

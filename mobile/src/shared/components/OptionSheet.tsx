@@ -46,20 +46,20 @@ export function SelectableRow({
   );
 }
 
-interface OptionListProps<Value> {
+interface RadioGroupProps<Value> {
   title: string;
   options: Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
 }
 
-/** A radio group. `title` is its accessibility label. */
-export function OptionList<Value extends string>({
+/** `title` is only the accessibility label. */
+export function RadioGroup<Value extends string>({
   title,
   options,
   value,
   onChange,
-}: OptionListProps<Value>): ReactNode {
+}: RadioGroupProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={title}>
       {options.map((option) => (
@@ -80,7 +80,7 @@ export function OptionSheet<Value extends string>({
   controller,
   onChange,
   ...props
-}: OptionListProps<Value> & { controller: SheetController }): ReactNode {
+}: RadioGroupProps<Value> & { controller: SheetController }): ReactNode {
   function selectOption(value: Value): void {
     onChange(value);
     controller.close();
@@ -88,7 +88,7 @@ export function OptionSheet<Value extends string>({
 
   return (
     <Sheet controller={controller} title={props.title}>
-      <OptionList {...props} onChange={selectOption} />
+      <RadioGroup {...props} onChange={selectOption} />
     </Sheet>
   );
 }
@@ -97,7 +97,7 @@ export function OptionSheet<Value extends string>({
 export function PickerRow<Value extends string>({
   valueLabel,
   ...props
-}: OptionListProps<Value> & { valueLabel?: string }): ReactNode {
+}: RadioGroupProps<Value> & { valueLabel?: string }): ReactNode {
   const sheet = useSheet();
   const selectedOption = props.options.find((option) => option.value === props.value);
   return (

@@ -21,9 +21,9 @@ export { NUMBER_BADGE_SIZE, NumberBadge } from "./NumberBadge";
 export {
   LANGUAGE_OPTIONS,
   type Option,
-  OptionList,
   OptionSheet,
   PickerRow,
+  RadioGroup,
   SelectableRow,
 } from "./OptionSheet";
 export { PageTitle, TabHeader } from "./PageTitle";

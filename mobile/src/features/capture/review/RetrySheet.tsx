@@ -7,7 +7,7 @@ import {
   DisabledReason,
   InlineError,
   LANGUAGE_OPTIONS,
-  OptionList,
+  RadioGroup,
   Sheet,
   type SheetController,
   Text,
@@ -45,7 +45,7 @@ export function RetrySheet({ controller, attachment, onStarted }: RetrySheetProp
   return (
     <Sheet controller={controller} title={title} footer={footer} isLocked={retry.isPending}>
       <Text color="textSecondary">{t("capture.retry.warning")}</Text>
-      <OptionList
+      <RadioGroup
         title={title}
         options={LANGUAGE_OPTIONS}
         value={language}
