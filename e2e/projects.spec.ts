@@ -48,3 +48,18 @@ test("an unsaved description survives a restart and can then be saved", async ({
     .poll(() => account.getJson(`/projects/${id}`))
     .toMatchObject({ description: "A sleeve locks the hinge." });
 });
+
+test("closes a tablet's project once another device has deleted it", async ({ page, account }) => {
+  const project = await account.createProject("Cold plate");
+  await account.createProject("Lidar window");
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.goto("/projects");
+  await page.getByRole("button", { name: /^Cold plate/ }).click();
+  await expect(page.getByRole("heading", { name: "Cold plate" })).toBeVisible();
+  await account.api.delete(`/projects/${project.id}`);
+
+  await page.getByRole("tab", { name: "Home" }).click();
+  await page.getByRole("tab", { name: "Projects" }).click();
+
+  await expect(page.getByRole("heading", { name: "Lidar window" })).toBeVisible();
+});

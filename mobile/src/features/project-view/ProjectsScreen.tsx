@@ -4,9 +4,10 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { hasErrorCode } from "@/core/api";
 import { routes } from "@/core/navigation";
 import { useHasTwoPanes } from "@/core/theme";
-import { CreateProjectSheet, useProjectsQuery } from "@/features/projects";
+import { CreateProjectSheet, useProjectQuery, useProjectsQuery } from "@/features/projects";
 import {
   Column,
   Divider,
@@ -30,6 +31,8 @@ export function ProjectsScreen(): ReactNode {
   const query = useProjectsQuery();
   const createSheet = useSheet();
   const [chosenId, setChosenId] = useState<string>();
+  const chosenQuery = useProjectQuery(chosenId ?? null);
+  if (hasErrorCode(chosenQuery.error, "not_found")) setChosenId(undefined);
   const selectedId = hasTwoPanes ? (chosenId ?? query.data?.[0]?.id) : undefined;
 
   function openProject(projectId: string): void {
