@@ -25,6 +25,10 @@ test("account pages @main", async ({ page, t, account, sample, captureScreen }) 
   await capturePage(t("account.disclaimer.title"), "billing-disclaimer");
   await page.goBack();
   await capturePage(t("account.settings.title"), "billing-settings");
+  await page.getByRole("button", { name: account.credentials.user.email }).click();
+  await expect(page.getByText(t("account.signOut.message"))).toBeVisible();
+  await captureScreen("billing-sign-out");
+  await page.getByRole("button", { name: t("common.cancel"), exact: true }).click();
   await capturePage(t("account.deletion.title"), "billing-delete-account");
 });
 

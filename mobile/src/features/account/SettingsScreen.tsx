@@ -82,14 +82,16 @@ function SignOutRow(): ReactNode {
         icon={LogOut}
         title={t("account.signOut.title")}
         subtitle={email}
-        onPress={hasUnsyncedEdits ? warningSheet.open : signOut}
+        onPress={warningSheet.open}
       />
       <ConfirmSheet
         controller={warningSheet}
-        title={t("account.signOut.unsyncedTitle")}
-        message={t("account.signOut.unsyncedMessage")}
-        confirmLabel={t("account.signOut.confirm")}
-        isDestructive
+        title={t(hasUnsyncedEdits ? "account.signOut.unsyncedTitle" : "account.signOut.question")}
+        message={t(
+          hasUnsyncedEdits ? "account.signOut.unsyncedMessage" : "account.signOut.message",
+        )}
+        confirmLabel={t(hasUnsyncedEdits ? "account.signOut.confirm" : "account.signOut.title")}
+        isDestructive={hasUnsyncedEdits}
         onConfirm={() => warningSheet.closeThen(signOut)}
       />
     </>

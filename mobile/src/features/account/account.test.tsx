@@ -35,6 +35,7 @@ it("revokes the token on sign-out", async () => {
   await renderApp("/settings", { routes: { "POST /auth/sign-out": revokeToken } });
 
   await pressSignOut();
+  fireEvent.press(screen.getByRole("button", { name: /^Sign out$/ }));
 
   await screen.findByRole("button", WELCOME_BUTTON);
   expect(revokeToken).toHaveReturnedWith("Bearer test-token");
@@ -45,9 +46,18 @@ it("signs out when the server cannot be reached", async () => {
   const { services } = await renderApp("/settings", { routes });
 
   await pressSignOut();
+  fireEvent.press(screen.getByRole("button", { name: /^Sign out$/ }));
 
   await screen.findByRole("button", WELCOME_BUTTON);
   expect(await services.tokenStore.readValue()).toBeNull();
+});
+
+it("says that signing out erases unsaved text", async () => {
+  await renderApp("/settings");
+
+  await pressSignOut();
+
+  expect(screen.getByText(/haven’t run or saved is erased/)).toBeOnTheScreen();
 });
 
 it("warns before signing out with unsynced edits", async () => {
