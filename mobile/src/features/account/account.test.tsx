@@ -12,6 +12,12 @@ async function pressSignOut() {
   fireEvent.press(await screen.findByRole("button", { name: /^Sign out/ }));
 }
 
+async function confirmSignOut() {
+  await pressSignOut();
+  const [, sheetButton] = screen.getAllByRole("button", { name: "Sign out" });
+  fireEvent.press(sheetButton!);
+}
+
 async function typeConfirmation(text: string) {
   fireEvent.changeText(await screen.findByLabelText("Type “DELETE” to confirm"), text);
 }
@@ -34,8 +40,7 @@ it("revokes the token on sign-out", async () => {
   const revokeToken = jest.fn((_body, request: Request) => request.headers.get("Authorization"));
   await renderApp("/settings", { routes: { "POST /auth/sign-out": revokeToken } });
 
-  await pressSignOut();
-  fireEvent.press(screen.getByRole("button", { name: /^Sign out$/ }));
+  await confirmSignOut();
 
   await screen.findByRole("button", WELCOME_BUTTON);
   expect(revokeToken).toHaveReturnedWith("Bearer test-token");
@@ -45,8 +50,7 @@ it("signs out when the server cannot be reached", async () => {
   const routes = { "POST /auth/sign-out": () => Promise.reject(new Error("network is down")) };
   const { services } = await renderApp("/settings", { routes });
 
-  await pressSignOut();
-  fireEvent.press(screen.getByRole("button", { name: /^Sign out$/ }));
+  await confirmSignOut();
 
   await screen.findByRole("button", WELCOME_BUTTON);
   expect(await services.tokenStore.readValue()).toBeNull();
