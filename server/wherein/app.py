@@ -1,6 +1,7 @@
 """Assembles the FastAPI application from the settings and services of an entry point."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -44,6 +45,8 @@ ROUTERS = (
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Checking a long draft triggers a full collection, which need not scan the imported modules.
+    gc.freeze()
     jobs_task = asyncio.create_task(run_jobs_periodically(app.state.context))
     yield
     jobs_task.cancel()

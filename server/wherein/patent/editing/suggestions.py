@@ -1,6 +1,7 @@
 """Applies a rewrite that the AI suggested."""
 
 from wherein.core.schema import Schema
+from wherein.patent.caching import open_cache_scope
 from wherein.patent.checks import check_draft
 from wherein.patent.draft import Block, Draft, Feature
 from wherein.patent.editing.blocks import index_blocks, replace_draft_texts
@@ -45,6 +46,7 @@ def apply_suggestion(draft: Draft, suggestion: Suggestion) -> Draft:
     return add_features(draft, block_id, suggestion.features)
 
 
+@open_cache_scope()
 def check_suggestion(draft: Draft, disclosure: str, suggestion: Suggestion) -> list[Finding]:
     """Return the findings in the suggested text, then those that it would cause elsewhere."""
     existing_ids = {finding.id for finding in check_draft(draft, disclosure).findings}
