@@ -4,8 +4,11 @@ from typing import Any
 
 from dev.samples.files import load_sample
 from dev.samples.types import PromptData, ReplyBuilders
+from wherein.core.limits import MAX_DESCRIPTION_LENGTH
+from wherein.patent.checks.additions import find_feature_name
 from wherein.patent.languages import Language
 from wherein.patent.layout import localize_digits
+from wherein.patent.text.sentences import split_clauses
 
 # The Korean topic particle depends on whether the spoken number ends in a vowel.
 KOREAN_VOWEL_FINAL_DIGITS = (2, 4, 5, 9)
@@ -25,11 +28,22 @@ def build_captions(data: PromptData, figure_count: int) -> list[str]:
     return [localize_digits(caption, Language(data["outputLanguage"])) for caption in captions]
 
 
+def build_feature(feature: dict[str, str], disclosure: str) -> dict[str, str | None]:
+    """For a disclosure other than the sample's, quote its clause that names the feature."""
+    name, quote = feature["name"], feature.get("quote")
+    if quote is None or quote not in disclosure:
+        clauses = split_clauses(disclosure[:MAX_DESCRIPTION_LENGTH])
+        quote = next((clause for clause in clauses if find_feature_name(name, clause)), None)
+    return {"name": name, "quote": quote}
+
+
 def build_topics(data: PromptData) -> dict[str, Any]:
     topics = [
         {
             "name": topic["name"],
-            "features": [{"quote": None} | feature for feature in topic["features"].values()],
+            "features": [
+                build_feature(feature, data["disclosure"]) for feature in topic["features"].values()
+            ],
         }
         for topic in get_sample(data)["topics"]
     ]
