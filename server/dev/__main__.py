@@ -55,7 +55,10 @@ async def run_dev_server(host: str, port: int, is_temporary: bool) -> None:
         return
     async with create_temporary_database() as database_url:
         with tempfile.TemporaryDirectory() as directory:
-            settings = DevSettings(database_url=database_url, storage_directory=Path(directory))
+            # Tests use this mode, and must not call a provider that a developer's .env names.
+            settings = DevSettings(
+                database_url=database_url, storage_directory=Path(directory), ai_base_url=None
+            )
             await serve_api(settings, host, port)
 
 
@@ -64,7 +67,7 @@ def main() -> None:
     parser.add_argument("--host", default="0.0.0.0", help="default: all interfaces, for phones")
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument(
-        "--temporary", action="store_true", help="delete the database and files on exit"
+        "--temporary", action="store_true", help="use the sample model, and delete all data on exit"
     )
     arguments = parser.parse_args()
     configure_logging(access_log_level=logging.WARNING)
