@@ -1,27 +1,18 @@
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wherein.credits.service import lock_user
 from wherein.integrations.file_storage import FileStorage
 from wherein.models.accounts import SignInCode, User
-from wherein.models.attachments import Attachment
 from wherein.models.projects import Project
 from wherein.models.rate_limits import RateLimitCounter
-from wherein.models.runs import Run
-from wherein.runs.settlement import fail_unfinished_runs
-from wherein.tools.failures import FailureCode
+from wherein.projects.service import delete_project_rows
 
 
 async def delete_account(session: AsyncSession, file_storage: FileStorage, user: User) -> None:
     """Erase everything but the grant receipts and the ledger entries, which lose their links."""
     await lock_user(session, user.id)
-    await fail_unfinished_runs(session, Run.user_id == user.id, FailureCode.INTERRUPTED)
-    storage_keys = list(
-        await session.scalars(
-            select(Attachment.storage_key).join(Project).where(Project.user_id == user.id)
-        )
-    )
-    await session.execute(delete(Project).where(Project.user_id == user.id))
+    storage_keys = await delete_project_rows(session, Project.user_id == user.id)
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     await session.execute(
         delete(RateLimitCounter).where(RateLimitCounter.key.endswith(f":{user.id}"))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer, with_expression
 
@@ -61,17 +61,24 @@ async def update_project(
     return await get_project(session, user_id, project_id)
 
 
+async def delete_project_rows(session: AsyncSession, condition: ColumnElement[bool]) -> list[str]:
+    """Delete one user's matching projects, and refund their unfinished runs.
+
+    The caller holds the user lock, commits, and then deletes the files of the returned keys.
+    """
+    project_ids = select(Project.id).where(condition)
+    await fail_unfinished_runs(session, Run.project_id.in_(project_ids), FailureCode.INTERRUPTED)
+    query = select(Attachment.storage_key).join(Project).where(condition)
+    storage_keys = list(await session.scalars(query))
+    await session.execute(delete(Project).where(condition))
+    return storage_keys
+
+
 async def delete_project(
     session: AsyncSession, file_storage: FileStorage, user_id: UUID, project_id: UUID
 ) -> None:
     await lock_user(session, user_id)
     await require_project(session, user_id, project_id)
-    await fail_unfinished_runs(session, Run.project_id == project_id, FailureCode.INTERRUPTED)
-    storage_keys = list(
-        await session.scalars(
-            select(Attachment.storage_key).where(Attachment.project_id == project_id)
-        )
-    )
-    await session.execute(delete(Project).where(Project.id == project_id))
+    storage_keys = await delete_project_rows(session, Project.id == project_id)
     await session.commit()
     await file_storage.delete_files(storage_keys)
