@@ -4,9 +4,7 @@ import argparse
 import asyncio
 import logging
 import signal
-import tempfile
 from contextlib import suppress
-from pathlib import Path
 
 import uvicorn
 from sqlalchemy.exc import DBAPIError
@@ -14,7 +12,7 @@ from sqlalchemy.exc import DBAPIError
 from dev.app import create_dev_app, create_dev_services
 from dev.database import (
     connect_to_maintenance_database,
-    create_temporary_database,
+    create_temporary_settings,
     prepare_database,
 )
 from dev.demo_account import DEMO_EMAIL, seed_demo_account
@@ -53,13 +51,8 @@ async def run_dev_server(host: str, port: int, is_temporary: bool) -> None:
         await prepare_database(settings.database_url)
         await serve_api(settings, host, port)
         return
-    async with create_temporary_database() as database_url:
-        with tempfile.TemporaryDirectory() as directory:
-            # Tests use this mode, and must not call a provider that a developer's .env names.
-            settings = DevSettings(
-                database_url=database_url, storage_directory=Path(directory), ai_base_url=None
-            )
-            await serve_api(settings, host, port)
+    async with create_temporary_settings() as temporary_settings:
+        await serve_api(temporary_settings, host, port)
 
 
 def main() -> None:

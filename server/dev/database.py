@@ -2,8 +2,10 @@
 
 import asyncio
 import secrets
+import tempfile
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
@@ -50,3 +52,14 @@ async def create_temporary_database() -> AsyncIterator[str]:
     finally:
         async with connect_to_maintenance_database(database_url) as connection:
             await connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+@asynccontextmanager
+async def create_temporary_settings() -> AsyncIterator[DevSettings]:
+    """Yield settings with a temporary database and file directory."""
+    async with create_temporary_database() as database_url:
+        with tempfile.TemporaryDirectory() as directory:
+            # Tests and benchmarks must not call a provider that a developer's .env names.
+            yield DevSettings(
+                database_url=database_url, storage_directory=Path(directory), ai_base_url=None
+            )

@@ -8,7 +8,7 @@ from pydantic import AwareDatetime, Field
 from dev.language_model import FakeLanguageModel, FakeModelMode
 from dev.mailer import ConsoleMailer
 from dev.samples.discovery import SAMPLE_PROBLEM_STATEMENTS
-from dev.samples.invention import SAMPLE_DESCRIPTIONS, SAMPLE_FIELDS_OF_ART, SAMPLE_TITLE
+from dev.samples.invention import SAMPLE_DESCRIPTIONS, SAMPLE_FIELDS_OF_ART, SAMPLE_TITLES
 from wherein.accounts.schemas import EmailAddress
 from wherein.context import Context, Session
 from wherein.core.clock import get_current_time
@@ -17,14 +17,6 @@ from wherein.core.schema import InputSchema, Schema
 from wherein.credits.adjustments import grant_adjustment
 from wherein.jobs import run_jobs
 from wherein.patent.languages import Language
-
-SAMPLE_TITLES = {
-    Language.EN: SAMPLE_TITLE,
-    Language.ZH_HANS: "可折叠无人机机臂",
-    Language.ZH_HANT: "可摺疊無人機機臂",
-    Language.KO: "접이식 드론 암",
-    Language.JA: "折り畳み式ドローンアーム",
-}
 
 
 async def require_loopback_client(request: Request) -> None:
